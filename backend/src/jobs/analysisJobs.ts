@@ -1,0 +1,6 @@
+import type { GetServices } from '../serverServices';
+
+export function createAnalysisJobs(getServices: GetServices) {
+  void getServices;
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { GetServices } from '../serverServices';
+
+export function createWidgetFunctions(getServices: GetServices) {
+  void getServices;
+  return {};
+}
