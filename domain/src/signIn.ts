@@ -28,4 +28,8 @@ export const verifyCodeResultSchema = z.object({ customToken: z.string() });
 export const retryAfterDetailsSchema = z.object({ retryAfterMs: z.number().nonnegative() });
 
 /** `details` of the `permission-denied` error that `verifyCode` throws for a wrong or expired code. */
-export const invalidCodeDetailsSchema = z.object({ remainingAttemptCount: z.number().int().nonnegative() });
+export const invalidCodeDetailsSchema = z.object({
+  remainingAttemptCount: z.number().int().nonnegative(),
+  /** Present when this failure began a lockout. */
+  retryAfterMs: z.number().nonnegative().optional(),
+});

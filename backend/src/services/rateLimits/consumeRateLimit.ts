@@ -1,8 +1,8 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { RefusalError } from '../../errors';
 import type { ServerServices } from '../../serverServices';
-import { getCollection } from '../getCollection';
 import { computeKeyedHash } from '../computeKeyedHash';
+import { getCollection } from '../getCollection';
 
 export interface RateLimit {
   name: string;
@@ -21,20 +21,20 @@ export async function consumeRateLimit(
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  const documentId = computeKeyedHash(settings, limit.name, subject);
+  const now = getCurrentTime();
+  const windowEndsAt = now - (now % limit.windowMs) + limit.windowMs;
+  const documentId = computeKeyedHash(settings, limit.name, subject, String(windowEndsAt));
   const reference = getCollection<RateLimitWindow>(firestore, 'rateLimits').doc(documentId);
-  await firestore.runTransaction(async (transaction) => {
-    const window = (await transaction.get(reference)).data();
-    const now = getCurrentTime();
-    if (!window || window.expiresAt.toMillis() <= now) {
-      transaction.set(reference, { count: 1, expiresAt: Timestamp.fromMillis(now + limit.windowMs) });
-      return;
-    }
-    if (window.count >= limit.maxCount) {
-      throw new RefusalError('resource-exhausted', `Rate limit ${limit.name} exceeded: maxCount=${limit.maxCount}`, {
-        retryAfterMs: window.expiresAt.toMillis() - now,
-      });
-    }
-    transaction.update(reference, { count: window.count + 1 });
-  });
+
+  // An increment takes no lock, so a burst is refused at once instead of queueing on a transaction.
+  await reference.set(
+    { count: FieldValue.increment(1), expiresAt: Timestamp.fromMillis(windowEndsAt) },
+    { merge: true },
+  );
+  const count: number = (await reference.get()).get('count');
+  if (count > limit.maxCount) {
+    throw new RefusalError('resource-exhausted', `Rate limit ${limit.name} exceeded: maxCount=${limit.maxCount}`, {
+      retryAfterMs: windowEndsAt - now,
+    });
+  }
 }
