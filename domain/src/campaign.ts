@@ -1,1 +1,5 @@
-export {};
+export * from './campaignDocuments';
+export * from './campaignDraft';
+export * from './campaignInput';
+export * from './campaignMessage';
+export * from './mailto';

@@ -1,0 +1,16 @@
+import type { Activity, Campaign, CampaignResponse } from '@elsesaid/domain';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import { RefusalError } from '../../errors';
+import { getCollection } from '../getCollection';
+
+export const getCampaigns = (firestore: Firestore) => getCollection<Campaign>(firestore, 'campaigns');
+export const getResponses = (firestore: Firestore) => getCollection<CampaignResponse>(firestore, 'responses');
+export const getActivities = (firestore: Firestore, userId: string) =>
+  getCollection<Activity>(firestore, `users/${userId}/activities`);
+
+/** Returns the campaign in `snapshot`, or throws a `not-found` refusal. */
+export function requireCampaign(snapshot: DocumentSnapshot<Campaign>): Campaign {
+  const campaign = snapshot.data();
+  if (!campaign) throw new RefusalError('not-found', `Campaign does not exist: campaignId=${snapshot.id}`);
+  return campaign;
+}
