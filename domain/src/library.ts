@@ -19,3 +19,27 @@ export type SavedStory = z.infer<typeof savedStorySchema>;
 /** `users/{userId}/follows/{topicId}` */
 export const followSchema = z.object({ userId: idSchema, topicId: idSchema, createdAt: timestampSchema });
 export type Follow = z.infer<typeof followSchema>;
+
+// Firestore indexes the first 1,500 bytes of a value, and the server looks accounts up by token.
+const MAX_PUSH_TOKEN_LENGTH = 1024;
+
+/** Input of the `registerPushDevice` callable: an APNs token on iOS, an FCM token on Android. */
+export const pushDeviceSchema = z.object({
+  platform: z.enum(['ios', 'android']),
+  token: z.string().min(1).max(MAX_PUSH_TOKEN_LENGTH),
+});
+export type PushDevice = z.infer<typeof pushDeviceSchema>;
+
+/** Input of the `unregisterPushDevice` callable. */
+export const pushRegistrationSchema = z.object({ userId: idSchema, token: pushDeviceSchema.shape.token });
+export type PushRegistration = z.infer<typeof pushRegistrationSchema>;
+
+export const ANDROID_ALERT_CHANNEL_ID = 'alerts';
+
+/** A push notification as the reader sees it; a tap opens `url`. */
+export const pushAlertSchema = z.object({
+  title: z.string(),
+  body: z.string(),
+  url: z.string().startsWith('elsesaid://'),
+});
+export type PushAlert = z.infer<typeof pushAlertSchema>;
