@@ -3,6 +3,7 @@ import { HOUR_MS, httpUrlSchema, idSchema, timestampSchema } from './common';
 
 /** How long after `closesAt` the server accepts an answer that a phone stored while offline. */
 export const LATE_ACTIVITY_WINDOW_MS = 72 * HOUR_MS;
+export const MAX_RESPONSES_PER_CAMPAIGN = 20;
 
 export const CAMPAIGN_METHODS = ['email', 'form'] as const;
 export const CAMPAIGN_STATES = ['draft', 'active', 'closed'] as const;
