@@ -43,3 +43,14 @@ export const pushAlertSchema = z.object({
   url: z.string().startsWith('elsesaid://'),
 });
 export type PushAlert = z.infer<typeof pushAlertSchema>;
+
+export const DELETION_CONFIRMATION = 'DELETE';
+
+/** Input of the `deleteAccount` callable. */
+export const accountDeletionInputSchema = z.object({
+  confirmation: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .pipe(z.literal(DELETION_CONFIRMATION, `Type ${DELETION_CONFIRMATION} to confirm`)),
+});
