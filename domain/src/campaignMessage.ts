@@ -52,10 +52,12 @@ export function validateMessage(message: Message, templates: MessageTemplates): 
 }
 
 /** Input of the `recordActivity` callable. Placeholders are not checked, because an editor may have changed them. */
-export const activityInputSchema = z.discriminatedUnion('state', [
-  messageSchema.extend({ campaignId: idSchema, state: z.enum(['drafted', 'sent']) }),
-  z.object({ campaignId: idSchema, state: z.literal('abandoned') }),
-]);
+export const activityInputSchema = z.object({
+  campaignId: idSchema,
+  state: activitySchema.shape.state,
+  /** Null for a discarded draft, and for an official form that the user opened without preparing any text. */
+  message: messageSchema.nullable(),
+});
 export type ActivityInput = z.infer<typeof activityInputSchema>;
 
 export const recordActivityResultSchema = z.object({ activity: activitySchema });

@@ -1,6 +1,14 @@
 import type { GetServices } from '../serverServices';
+import { closeExpiredCampaigns } from '../services/campaigns/closeExpiredCampaigns';
+import { sendResponseAlerts } from '../services/campaigns/sendResponseAlerts';
+import { defineSchedule, defineTask } from './defineJob';
 
 export function createCampaignJobs(getServices: GetServices) {
-  void getServices;
-  return {};
+  return {
+    // Midnight falls on a quarter hour of UTC in every time zone.
+    closeExpiredCampaigns: defineSchedule(getServices, 'closeExpiredCampaigns', closeExpiredCampaigns, {
+      schedule: '*/15 * * * *',
+    }),
+    sendResponseAlerts: defineTask(getServices, 'sendResponseAlerts', sendResponseAlerts),
+  };
 }

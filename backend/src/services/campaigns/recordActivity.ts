@@ -12,10 +12,9 @@ const ACTIVITY_RATE_LIMIT = { name: 'recordActivity', maxCount: 120, windowMs: H
 export async function recordActivity(
   services: Pick<ServerServices, 'firestore' | 'settings' | 'getCurrentTime'>,
   userId: string,
-  input: ActivityInput,
+  { campaignId, state, message }: ActivityInput,
 ): Promise<Activity> {
   const { firestore, getCurrentTime } = services;
-  const { campaignId } = input;
   const campaignReference = getCampaigns(firestore).doc(campaignId);
   const activityReference = getActivities(firestore, userId).doc(campaignId);
   await consumeRateLimit(services, ACTIVITY_RATE_LIMIT, userId);
@@ -35,12 +34,12 @@ export async function recordActivity(
     if (storedActivity?.state === 'sent') return storedActivity;
 
     const now = getCurrentTime();
-    if (input.state !== 'abandoned' && now >= campaign.closesAt + LATE_ACTIVITY_WINDOW_MS) {
+    if (state !== 'abandoned' && now >= campaign.closesAt + LATE_ACTIVITY_WINDOW_MS) {
       throw new RefusalError('failed-precondition', `Campaign no longer accepts activity: campaignId=${campaignId}`);
     }
-    const activity = { id: campaignId, userId, subject: '', body: '', ...input, updatedAt: now };
+    const activity = { id: campaignId, userId, campaignId, state, subject: '', body: '', ...message, updatedAt: now };
     transaction.set(activityReference, activity);
-    if (activity.state === 'sent') transaction.update(campaignReference, { participantCount: FieldValue.increment(1) });
+    if (state === 'sent') transaction.update(campaignReference, { participantCount: FieldValue.increment(1) });
     return activity;
   });
 }
