@@ -72,16 +72,13 @@ service cloud.firestore {
       }
 
       function hasValidSettings(user) {
-        return (user.pushToken == null || isText(user.pushToken, 4096))
-          && user.pushPlatform in [null, 'ios', 'android']
-          && user.notifyFollowed is bool
-          && (user.lastReviewPromptAt == null || user.lastReviewPromptAt is int);
+        return user.notifyFollowed is bool && (user.lastReviewPromptAt == null || user.lastReviewPromptAt is int);
       }
 
       allow get: if isOwner();
+      // The push token goes through a function, which keeps each token on one account.
       allow update: if isOwner()
-        && request.resource.data.diff(resource.data).affectedKeys()
-          .hasOnly(['pushToken', 'pushPlatform', 'notifyFollowed', 'lastReviewPromptAt'])
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['notifyFollowed', 'lastReviewPromptAt'])
         && hasValidSettings(request.resource.data);
 
       match /counters/{collectionId} {
