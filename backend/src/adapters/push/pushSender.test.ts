@@ -7,7 +7,7 @@ const ENVIRONMENT = {
   APNS_PRIVATE_KEY: privateKey.export({ type: 'pkcs8', format: 'pem' }),
   APNS_KEY_ID: 'KEY123',
   APPLE_TEAM_ID: 'TEAM123',
-  IOS_BUNDLE_ID: 'app.elsesaid',
+  APP_ID: 'app.elsesaid',
 };
 
 describe('createPushSender', () => {

@@ -17,7 +17,7 @@ const apnsEnvironmentSchema = z.object({
   APNS_KEY_ID: z.string().min(1),
   APNS_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
   APPLE_TEAM_ID: z.string().min(1),
-  IOS_BUNDLE_ID: z.string().min(1),
+  APP_ID: z.string().min(1),
 });
 
 export function createPushSender(environment: Environment, messaging: Messaging): PushSender {
@@ -30,7 +30,7 @@ export function createPushSender(environment: Environment, messaging: Messaging)
     },
     production: variables.APNS_ENVIRONMENT === 'production',
   });
-  const sendToApns = createApnsSender(provider, variables.IOS_BUNDLE_ID);
+  const sendToApns = createApnsSender(provider, variables.APP_ID);
   const sendToFcm = createFcmSender(messaging);
 
   return {
