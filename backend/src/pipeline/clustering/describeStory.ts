@@ -1,0 +1,63 @@
+import {
+  COVERAGE_BUCKET_COUNT,
+  HOUR_MS,
+  MAX_CARD_OUTLET_COUNT,
+  MIN_LISTED_SOURCE_COUNT,
+  type Story,
+} from '@elsesaid/domain';
+import { selectCategory } from './category/selectCategory';
+import { groupWireCopies } from './groupWireCopies';
+import type { OutletReport } from './outletReport';
+import { selectHeadline } from './selectHeadline';
+import { getPublicationPeriod, type StoryRecord } from './storyRecord';
+
+/** A story ranks level with one that is this much newer and has half as many independent reports. */
+const RANK_HALF_LIFE_MS = 8 * HOUR_MS;
+
+/** The fields of a story that follow from its record; analysis and editors set the others. */
+export type StoryDescription = Omit<Story, 'status' | 'correctedAt'>;
+
+// The logarithm of breadth times decay, so that stored scores stay comparable as time passes.
+function computeRankScore(independentReports: OutletReport[]): number {
+  const timeSum = independentReports.reduce((sum, { publishedAt }) => sum + publishedAt, 0);
+  return Math.log2(independentReports.length) + timeSum / independentReports.length / RANK_HALF_LIFE_MS;
+}
+
+function countCoverage(publicationTimes: number[], startTime: number, endTime: number): number[] {
+  const bucketIndexes = publicationTimes.map((time) =>
+    Math.min(
+      COVERAGE_BUCKET_COUNT - 1,
+      Math.floor((COVERAGE_BUCKET_COUNT * (time - startTime)) / (endTime - startTime || 1)),
+    ),
+  );
+  return Array.from(
+    { length: COVERAGE_BUCKET_COUNT },
+    (_, index) => bucketIndexes.filter((value) => value === index).length,
+  );
+}
+
+/** `record` must not be merged. */
+export function describeStory(record: StoryRecord, topicIds: string[]): StoryDescription {
+  const { reports } = record;
+  const independentReports = groupWireCopies(reports).map(([original]) => original);
+  const { firstPublishedAt, lastPublishedAt } = getPublicationPeriod(record);
+  return {
+    id: record.id,
+    headline: record.editedHeadline ?? selectHeadline(independentReports.map(({ title }) => title)),
+    category: record.editedCategory ?? selectCategory(reports),
+    sourceCount: reports.length,
+    independentReportCount: independentReports.length,
+    firstSeenAt: record.firstSeenAt,
+    updatedAt: lastPublishedAt,
+    isListed: reports.length >= MIN_LISTED_SOURCE_COUNT && record.statusBeforeHiding === null,
+    rankScore: computeRankScore(independentReports),
+    mergedIntoId: null,
+    imageUrl: record.imageUrl,
+    topicIds,
+    cardOutlets: reports
+      .slice(0, MAX_CARD_OUTLET_COUNT)
+      .map(({ outletId, outlet }) => ({ id: outletId, name: outlet })),
+    firstPublishedAt,
+    coverageCounts: countCoverage(record.publicationTimes, firstPublishedAt, lastPublishedAt),
+  };
+}

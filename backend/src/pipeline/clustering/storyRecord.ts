@@ -1,0 +1,77 @@
+import type { Article, Category, Story } from '@elsesaid/domain';
+import { createOutletReport, type OutletReport, selectEarliestReports } from './outletReport';
+
+/** The server's full account of a story, from which the public documents are derived. */
+export interface StoryRecord {
+  id: string;
+  mergedIntoId: string | null;
+  /** Empty once the story is merged. */
+  articleIds: string[];
+  /** Parallel to `articleIds`. */
+  publicationTimes: number[];
+  /** One per outlet, earliest first. */
+  reports: OutletReport[];
+  firstSeenAt: number;
+  imageUrl: string | null;
+  /** True once `stories/{id}` exists. */
+  isPublished: boolean;
+  /** True once an editor has changed the story. */
+  isEdited: boolean;
+  editedHeadline: string | null;
+  editedCategory: Category | null;
+  /** The status that restoring brings back; null unless the story is hidden. */
+  statusBeforeHiding: Story['status'] | null;
+}
+
+/** The fields of a record that depend on its articles alone; `articles` must not be empty. */
+export function summarizeArticles(articles: Article[]) {
+  return {
+    articleIds: articles.map(({ id }) => id),
+    publicationTimes: articles.map(({ publishedAt }) => publishedAt),
+    reports: selectEarliestReports(articles.map(createOutletReport)),
+    firstSeenAt: Math.min(...articles.map(({ firstSeenAt }) => firstSeenAt)),
+    imageUrl: articles.find(({ imageUrl }) => imageUrl !== null)?.imageUrl ?? null,
+  };
+}
+
+/** The record of the story that `article` starts. */
+export function createStoryRecord(article: Article): StoryRecord {
+  return {
+    id: article.id,
+    mergedIntoId: null,
+    ...summarizeArticles([article]),
+    isPublished: false,
+    isEdited: false,
+    editedHeadline: null,
+    editedCategory: null,
+    statusBeforeHiding: null,
+  };
+}
+
+/** Returns both records as they are after `source` has been merged into `target`. */
+export function mergeStoryRecords(
+  target: StoryRecord,
+  source: StoryRecord,
+): { target: StoryRecord; source: StoryRecord } {
+  return {
+    target: {
+      ...target,
+      articleIds: [...target.articleIds, ...source.articleIds],
+      publicationTimes: [...target.publicationTimes, ...source.publicationTimes],
+      reports: selectEarliestReports([...target.reports, ...source.reports]),
+      firstSeenAt: Math.min(target.firstSeenAt, source.firstSeenAt),
+      imageUrl: target.imageUrl ?? source.imageUrl,
+    },
+    source: { ...source, mergedIntoId: target.id, articleIds: [], publicationTimes: [], reports: [] },
+  };
+}
+
+/** Takes over the current title of `article`, if it represents its outlet. */
+export function refreshReport(record: StoryRecord, article: Article): StoryRecord {
+  const reports = record.reports.map((report) => (report.id === article.id ? createOutletReport(article) : report));
+  return { ...record, reports };
+}
+
+export function getPublicationPeriod({ publicationTimes }: StoryRecord) {
+  return { firstPublishedAt: Math.min(...publicationTimes), lastPublishedAt: Math.max(...publicationTimes) };
+}
