@@ -1,0 +1,23 @@
+import { showToast } from '../../mobile/src/store/toastStore';
+import { createFakeDevice } from './createFakeDevice';
+
+/** The browser preview's device: `/story/ID` acts as the link `elsesaid://story/ID`, and links open in a tab. */
+export function createBrowserDevice() {
+  const device = createFakeDevice({ launchUrl: `elsesaid:/${location.pathname}` });
+  const reportConnectivity = () => device.setOnline(navigator.onLine);
+  addEventListener('online', reportConnectivity);
+  addEventListener('offline', reportConnectivity);
+  reportConnectivity();
+
+  function openTab(url: string) {
+    // An automated browser reads `calls` instead, and must not visit other hosts.
+    if (!navigator.webdriver) open(url, '_blank', 'noopener');
+  }
+
+  return {
+    ...device,
+    openBrowser: (url: string) => device.openBrowser(url).then(() => openTab(url)),
+    openUrl: (url: string) => device.openUrl(url).then(() => openTab(url)),
+    share: (message: string) => device.share(message).then(() => showToast({ message: `Shared: ${message}` })),
+  };
+}
