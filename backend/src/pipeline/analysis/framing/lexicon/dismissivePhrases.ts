@@ -1,0 +1,35 @@
+import type { PhraseLists } from './phraseLists';
+
+export const DISMISSIVE_PHRASES: PhraseLists = {
+  framing: 'dismissive',
+  strong: `
+    a mere blip, absurd, absurdity, absurdly, also-ran, antics, awkwardly, baloney, befuddled,
+    bizarre claim/claims/rant/defense/defence/tweet/theory/speech/interview/attack/excuse, bizarrely, bluster, bonkers,
+    calm down, changes/changed/means/proves nothing, charade, childish, clown, clown show, clownish, clowns, clueless,
+    cockamamie, comical, comically, crackpot, cringe, cringe-worthy, cringeworthy, crybaby, damp squib, delusion,
+    delusional, delusions, doesn't/don't/won't matter, dog and pony show, don't believe the hype, don't panic, dumb,
+    dumber, dumbest, falls/fell flat, far-fetched, farce, farcical, fawning, fizzled, fizzles, flips out, fool's errand,
+    freak/freaks/freaking/freaked out, freakout, get over it, gimmick, gimmicks, gimmicky, give me a break,
+    goes/go ballistic/berserk/nuts, good luck with, goofy, grandstanding, half-baked, harebrained, hilariously,
+    hissy fit, hogwash, hot air, hyperventilating, hysteria, hysterical, idiocy, idiotic, inane, is/was/are a joke,
+    just a blip/distraction/stunt/fad, just another, kooky, laughable, laughably, laughing stock, laughingstock,
+    little/nothing more than, loony, loses/lose his/her/their mind/minds, ludicrous, lunacy, magical thinking,
+    meaningless, melts down, mercilessly/hilariously/brutally mock/mocks/mocked/trolls/trolled/roasted/slam,
+    minor leak/incident/glitch/hiccup/setback/disruption/spill/inconvenience, misses the point, much ado, navel-gazing,
+    nice try, no big deal, no one cares, nobody cares, non-event, nonsense, nonsensical, nonstory, nothing burger,
+    nothing to see here, nothingburger, nutty, outlandish, overblown, overhyped, overrated, pantomime, pathetic,
+    pearl-clutching, pie in the sky, pipe dream, pointless, political theater/theatre, posturing, preposterous,
+    publicity/political/pr stunt, ridiculous, shenanigans, sideshow, silliest, silly, smirk, smoke and mirrors,
+    snake oil, snowflakes, so what, so-called, sob story, sore loser/losers, spare us, stop worrying,
+    storm/tempest in a teacup/teapot, stupid, stupidest, stupidity, supposedly, sycophantic, tantrum, tantrums,
+    toothless, torn to shreds, vanity project, virtue signaling/signalling, wacky, wannabe, waste of time, whine,
+    whines, whining, whiny, who cares, window dressing, wishful thinking, word salad, yawn,
+  `,
+  weak: `
+    awkward, bizarre, briefly, circus, crazy, dead on arrival, desperate, desperately, distraction, doomed, dud, empty,
+    fad, fantasies, fantasy, flop, flops, fringe, futile, going nowhere, hilarious, hoax, hollow, hype, illusion,
+    insane, irrelevant, joke, lame, meltdown, mere, merely, mirage, myth, myths, naive, nothing new, petty, phony, ploy,
+    quixotic, rambling, sham, spectacle, stunt, supposed, symbolic, talking points, theatrics, trivial, trolls, useless,
+    weird, woke, won't work/save/fix/help/solve, worthless,
+  `,
+};
