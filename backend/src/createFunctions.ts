@@ -6,6 +6,7 @@ import { createBillingJobs } from './jobs/billingJobs';
 import { createCampaignJobs } from './jobs/campaignJobs';
 import { createFeedJobs } from './jobs/feedJobs';
 import { createStoryJobs } from './jobs/storyJobs';
+import { createWidgetJobs } from './jobs/widgetJobs';
 import { createAccountFunctions } from './routes/accountFunctions';
 import { createBillingFunctions } from './routes/billingFunctions';
 import { createCampaignFunctions } from './routes/campaignFunctions';
@@ -43,5 +44,6 @@ export function createFunctions(createServices: () => ServerServices) {
     ...createCampaignJobs(getServices),
     ...createFeedJobs(getServices),
     ...createStoryJobs(getServices),
+    ...createWidgetJobs(getServices),
   };
 }
