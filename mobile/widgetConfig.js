@@ -1,10 +1,16 @@
+const { withDangerousMod } = require('expo/config-plugins');
+const { copyFileSync } = require('node:fs');
+const path = require('node:path');
+
 const UPDATE_PERIOD_MS = 30 * 60 * 1000;
 
+const FONT_PATHS = [
+  require.resolve('@expo-google-fonts/dm-sans/500Medium/DMSans_500Medium.ttf'),
+  require.resolve('@expo-google-fonts/dm-sans/700Bold/DMSans_700Bold.ttf'),
+];
+
 const androidWidgets = {
-  fonts: [
-    require.resolve('@expo-google-fonts/dm-sans/500Medium/DMSans_500Medium.ttf'),
-    require.resolve('@expo-google-fonts/dm-sans/700Bold/DMSans_700Bold.ttf'),
-  ],
+  fonts: FONT_PATHS,
   widgets: [
     {
       name: 'Headlines',
@@ -21,8 +27,20 @@ const androidWidgets = {
   ],
 };
 
+/** The iOS extension is a bundle of its own, and Xcode adds every file of its directory to it. */
+function withIosWidgetFonts(config) {
+  return withDangerousMod(config, [
+    'ios',
+    (modConfig) => {
+      const targetDirectory = path.join(modConfig.modRequest.projectRoot, 'targets/widget');
+      for (const fontPath of FONT_PATHS) copyFileSync(fontPath, path.join(targetDirectory, path.basename(fontPath)));
+      return modConfig;
+    },
+  ]);
+}
+
 /** The parts of the Expo config that add the home-screen widgets to the app `appId`. */
 exports.createWidgetConfig = (appId) => ({
-  plugins: [['react-native-android-widget', androidWidgets], '@bacons/apple-targets'],
+  plugins: [['react-native-android-widget', androidWidgets], '@bacons/apple-targets', withIosWidgetFonts],
   iosEntitlements: { 'com.apple.security.application-groups': [`group.${appId}`] },
 });
