@@ -20,6 +20,8 @@ const STEM_LENGTH = 5;
 const STOP_WORDS = new Set(
   'about after from have into more over said says than that their they this what when will with your'.split(' '),
 );
+const OPENING_TAG = /<[a-z]/gi;
+const SCRIPT_NOTICE = /please enable javascript/i;
 const TRAILING_ELLIPSIS = /(…|\.\.\.)\]?$/;
 
 export interface ArticleText {
@@ -41,18 +43,29 @@ function matchesHeadline(body: string, headline: string): boolean {
   return headlineStems.filter((stem) => bodyStems.has(stem)).length >= headlineStems.length * MIN_HEADLINE_WORD_SHARE;
 }
 
+function extractContentBlocks(document: Document): string[] {
+  // A block that is one link advertises another article, whose headline is no part of this report.
+  for (const link of document.querySelectorAll('a')) {
+    const block = link.closest('p, li');
+    if (block?.textContent?.trim() === link.textContent?.trim()) block?.remove();
+  }
+  return extractParagraphs(new Readability(document).parse()?.content ?? '');
+}
+
 /** Returns the report on the page at `url`, or null when the page is paywalled or is not that report. */
 export function extractArticleText(html: string, { url, title }: { url: string; title: string }): ArticleText | null {
-  if (declaresPaywall(html)) return null;
+  if (declaresPaywall(html) || (html.match(OPENING_TAG)?.length ?? 0) > MAX_ELEMENT_COUNT) return null;
   // Text behind a prompt may be in the markup and hidden by a style, so none of the page is used.
   if (extractParagraphs(html).some(isAccessPrompt)) return null;
 
   const { document } = parseHTML(html);
-  if (!document.querySelector('body') || document.querySelectorAll('*').length > MAX_ELEMENT_COUNT) return null;
+  if (!document.querySelector('body')) return null;
   // Readability removes elements from the document, so this check runs first.
   const isPaginated = hasNextPage(document, url);
-  const blocks = extractParagraphs(new Readability(document).parse()?.content ?? '');
-  const paragraphs = blocks.filter((block) => block !== title && !isInterstitialText(block));
+  const blocks = extractContentBlocks(document);
+  const paragraphs = blocks.filter(
+    (block) => block !== title && !SCRIPT_NOTICE.test(block) && !isInterstitialText(block),
+  );
   const body = truncateText(paragraphs.join('\n\n'), MAX_BODY_LENGTH);
   if (!body || !matchesHeadline(body, title)) return null;
 

@@ -18,7 +18,7 @@ const ACCESS_PROMPT = new RegExp(
 );
 
 const INTERSTITIAL_TEXT =
-  /we (and our[^.]{0,30} partners )?use cookies|(accept|reject) all( cookies|$)|your (privacy|cookie) (choices|settings|preferences)|enable (javascript|cookies)|(verify|confirm) (that )?you are (a )?human|not available in your (region|country)/i;
+  /we (and our[^.]{0,30} partners )?use cookies|(accept|reject) all( cookies|$)|your (privacy|cookie) (choices|settings|preferences)|enable (javascript and )?cookies|(verify|confirm) (that )?you are (a )?human|not available in your (region|country)/i;
 
 const NON_ARTICLE_PATH =
   /\/(live|liveblog|live-(blog|news|updates)|videos?|av|watch|audio|podcasts?|gallery|galleries)\/|live-updates/i;
