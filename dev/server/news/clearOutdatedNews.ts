@@ -12,7 +12,7 @@ const NEWS_COLLECTIONS = [
   'stories',
   'storyOutlets',
   'storyRecords',
-  'widgetFeeds',
+  'widgetFeed',
   'articles',
 ];
 

@@ -4,7 +4,7 @@ import normalizeUrl from 'normalize-url';
 const TRACKING_PARAMETER =
   /^((utm|at|ns|mc|pk|mtm|itm)_.*|fbclid|gclid|msclkid|igshid|cmp|cmpid|ocid|ncid|icid|intcmp|smid|smtyp|mbid|ito|maca|mod|ref|referrer|rss|wprss|feedtype|feedname|traffic_source|partner|emc|ftag|xtor|taid|guccounter)$/i;
 const SLUG_OF_FOUR_WORDS = /\/([^/-]+-){3,}[^/]+\/?$/;
-const IDENTIFYING_PARAMETERS = ['id', 'p'];
+const IDENTIFYING_PARAMETER = /^(id|p|article|story|news|item|post|release)([_-]?id)?$/i;
 
 /** Returns `link` as an absolute URL, or null unless it is http(s), of a storable length and free of credentials. */
 export function resolveHttpUrl(link: string | undefined, baseUrl?: string): string | null {
@@ -26,7 +26,7 @@ export function removeTrackingParameters(url: string): string {
 export function computeUrlKey(url: string): string {
   // A slug identifies the article, so its query is ignored, which also covers unlisted tracking parameters.
   const queryOptions = SLUG_OF_FOUR_WORDS.test(new URL(url).pathname)
-    ? { keepQueryParameters: IDENTIFYING_PARAMETERS }
+    ? { keepQueryParameters: [IDENTIFYING_PARAMETER] }
     : { removeQueryParameters: [TRACKING_PARAMETER] };
   return normalizeUrl(url, { stripProtocol: true, stripHash: true, ...queryOptions });
 }

@@ -44,7 +44,7 @@ export function parseFeedDate(text: string | undefined): number | null {
   if (!text || text.length > MAX_DATE_LENGTH) return null;
   const dateText = text
     .toUpperCase()
-    .replace(/\(.*\)|\bAT\b|(?<=\d)(ST|ND|RD|TH)\b/g, '')
+    .replace(/\(.*\)|\bAT\b|-(?= )|(?<=\d)(ST|ND|RD|TH)\b/g, '')
     .replace(/(?<=\d)T(?=\d)|\s+/g, ' ')
     .trim();
   if (!CALENDAR_DATE.test(dateText)) return null;

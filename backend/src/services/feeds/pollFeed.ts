@@ -13,7 +13,8 @@ import { listFeeds } from './manageFeeds';
 import { assertSomeOutletItem, selectOutletItems } from './selectOutletItems';
 import { storeArticles } from './storeArticles';
 
-const CLUSTERING_INTERVAL_MS = MINUTE_MS;
+// The delay lets the first clustering run take the articles of a whole poll round.
+const CLUSTERING_DELAY_MS = MINUTE_MS;
 
 type PollServices = Pick<ServerServices, 'firestore' | 'webClient' | 'taskQueue' | 'getCurrentTime'>;
 
@@ -21,20 +22,9 @@ function isFeedDue({ isPaused, health }: Feed, now: number): boolean {
   return !isPaused && (health.retryAt ?? now) <= now;
 }
 
-/** The polls that finish within one interval share a clustering run at its end. */
-function requestClustering({ taskQueue, getCurrentTime }: PollServices): Promise<void> {
-  const now = getCurrentTime();
-  const runAt = (Math.floor(now / CLUSTERING_INTERVAL_MS) + 1) * CLUSTERING_INTERVAL_MS;
-  return taskQueue.enqueue(
-    'clusterArticles',
-    {},
-    { delayMs: runAt - now, deduplicationKey: `clusterArticles:${runAt}` },
-  );
-}
-
 /** Stores the feed's new and retitled articles, and returns the changes to the feed's document. */
 async function ingestFeed(services: PollServices, feed: FeedDocument): Promise<Partial<FeedDocument>> {
-  const { firestore, webClient, getCurrentTime } = services;
+  const { firestore, webClient, taskQueue, getCurrentTime } = services;
   const { items, validators } = await fetchFeed(webClient, feed.url, feed.validators);
   const now = getCurrentTime();
   const changedItems = findChangedItems(items, feed.knownItems, now);
@@ -44,7 +34,7 @@ async function ingestFeed(services: PollServices, feed: FeedDocument): Promise<P
   assertSomeOutletItem(items, outlet);
   const outletItems = await selectOutletItems(webClient, changedItems, outlet);
   const articles = await storeArticles(firestore, outletItems, { outlet, feedCategory: feed.category, seenAt: now });
-  if (articles.length > 0) await requestClustering(services);
+  if (articles.length > 0) await taskQueue.enqueue('clusterArticles', {}, { delayMs: CLUSTERING_DELAY_MS });
   return {
     validators,
     knownItems: mergeKnownItems(feed.knownItems, changedItems),
