@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, type StoreId } from '@elsesaid/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { StoreSubscription } from '../../adapters/stores/storeClient';
 import { getUsers } from '../collections';
-import { type BillingServices, getPurchaseReference, isPurchaseActive, type Purchase } from './purchases';
+import { type BillingServices, getPurchaseReference, type Purchase } from './purchases';
 import { writePurchases } from './writePurchases';
 
 export const RECHECK_DELAY_MS = HOUR_MS;
@@ -34,9 +34,12 @@ async function findOwnerId(
 }
 
 function computeNextCheckTime({ subscription, checkedAt }: StoreAnswer): number | null {
-  if (subscription.isPending || subscription.needsAcknowledgement) return checkedAt + RECHECK_DELAY_MS;
-  if (!isPurchaseActive(subscription, checkedAt)) return null;
-  return Math.min(subscription.accessExpiresAt ?? 0, checkedAt + MAX_CHECK_INTERVAL_MS);
+  const { isPending, needsAcknowledgement, accessExpiresAt } = subscription;
+  if (isPending || needsAcknowledgement) return checkedAt + RECHECK_DELAY_MS;
+  if (accessExpiresAt === null) return null;
+  // The store still calls the subscription current after its expiry, so a renewal is under way.
+  if (accessExpiresAt <= checkedAt) return checkedAt + RECHECK_DELAY_MS;
+  return Math.min(accessExpiresAt, checkedAt + MAX_CHECK_INTERVAL_MS);
 }
 
 /**

@@ -7,7 +7,7 @@ import { getCollection } from '../getCollection';
 // Five headlines of this size, with ids of the maximum length, keep the feed under 2 KB.
 const MAX_HEADLINE_BYTES = 200;
 
-const getFeedReference = (firestore: Firestore) => getCollection<WidgetFeed>(firestore, 'widgetFeeds').doc('current');
+const getFeedReference = (firestore: Firestore) => getCollection<WidgetFeed>(firestore, 'widgetFeed').doc('current');
 
 function truncateHeadline(headline: string): string {
   let prefix = '';
