@@ -49,3 +49,9 @@ export function formatCountdown(durationMs: number): string {
   const seconds = padTwoDigits((roundedMs % MINUTE_MS) / SECOND_MS);
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
+
+/** For use inside a sentence: "at 09:05" on the day of `now`, otherwise "on 9 Jan at 09:05". */
+export function formatMoment(time: number, now: number): string {
+  const clockTime = `at ${formatClockTime(time)}`;
+  return isSameDay(time, now) ? clockTime : `on ${formatShortDate(time, now)} ${clockTime}`;
+}

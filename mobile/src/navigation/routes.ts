@@ -12,7 +12,7 @@ export type TabParamList = {
 
 export type StackParamList = {
   SignIn: undefined;
-  SignInCode: { email: string };
+  SignInCode: { email: string; sentAt: number };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Story: { storyId: string };
   Compare: { storyId: string; section?: CompareSection };

@@ -1,10 +1,39 @@
+import type { Story } from '@elsesaid/domain';
+import { CompareList } from '../components/compare/CompareList';
+import { ComparisonFallback } from '../components/story/ComparisonFallback';
+import { StoryLoader } from '../components/story/StoryLoader';
 import { Header } from '../components/ui/Header';
-import { Screen } from '../components/ui/Screen';
+import { IconButton } from '../components/ui/IconButton';
+import { Screen, ScreenScrollView } from '../components/ui/Screen';
+import { useComparison } from '../hooks/useComparison';
+import { useShareStory } from '../hooks/useShareStory';
+import type { CompareSection, ScreenProps } from '../navigation/routes';
 
-export function CompareScreen() {
+function CompareBody({ story, section }: { story: Story; section: CompareSection }) {
+  const state = useComparison(story);
+  if (state.status === 'ready') return <CompareList comparison={state.comparison} initialSection={section} />;
   return (
-    <Screen>
-      <Header title="Compare" />
-    </Screen>
+    <ScreenScrollView>
+      <ComparisonFallback story={story} state={state} />
+    </ScreenScrollView>
+  );
+}
+
+export function CompareScreen({ route }: ScreenProps<'Compare'>) {
+  const { storyId, section = 'outlets' } = route.params;
+  const shareStory = useShareStory();
+  return (
+    <StoryLoader storyId={storyId}>
+      {(story, banner) => (
+        <Screen>
+          <Header
+            title="Compare"
+            actions={<IconButton icon="share-outline" label="Share" onPress={() => shareStory(story)} />}
+          />
+          {banner}
+          <CompareBody story={story} section={section} />
+        </Screen>
+      )}
+    </StoryLoader>
   );
 }
