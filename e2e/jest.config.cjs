@@ -4,6 +4,7 @@ function createAcceptanceProject(platform) {
   const project = createJestProject(platform);
   return {
     ...project,
+    displayName: platform,
     rootDir: `${__dirname}/..`,
     roots: [`${__dirname}/acceptance`],
     testMatch: ['**/*.test.tsx'],

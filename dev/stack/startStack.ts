@@ -4,8 +4,10 @@ import { cors } from 'hono/cors';
 import { STARTING_OUTLETS } from '../../backend/src/services/outlets/startingOutlets';
 import { seedOutlets } from '../../backend/src/services/outlets/seedOutlets';
 import { seedTopics } from '../../backend/src/services/topics/seedTopics';
+import { seedSampleCampaigns } from '../server/campaigns/seedSampleCampaigns';
 import { createDevServerServices } from '../server/createDevServerServices';
 import { createInbox } from '../server/inbox';
+import { clearOutdatedNews } from '../server/news/clearOutdatedNews';
 import { createNewsSource, ROBOTS_TEXT } from '../server/news/createNewsSource';
 import { createFakePushApp } from '../server/push/fakePushApp';
 import { createFakeStoreApp } from '../server/store/createFakeStoreApp';
@@ -64,7 +66,10 @@ export async function startStack({
 
   printLine('Reading the feeds…');
   await Promise.all([seedOutlets(services, isLive ? STARTING_OUTLETS : news.outlets), seedTopics(services)]);
+  if (!isLive && !replayPath && (await clearOutdatedNews(services)))
+    printLine('Publishing the sample news anew for today…');
   await runFirstIngestion(services);
+  await seedSampleCampaigns(services);
   for (const login of TEST_LOGINS) await createTestLogin(services, address.devServerUrl, login);
   return { address, services, devServer };
 }
