@@ -1,5 +1,4 @@
-import { type Activity, RESPONSE_OUTCOME_LABELS } from '@elsesaid/domain';
-import type { Query } from 'firebase-admin/firestore';
+import { RESPONSE_OUTCOME_LABELS } from '@elsesaid/domain';
 import type { ServerServices } from '../../serverServices';
 import type { TaskPayload } from '../../tasks';
 import { PUSH_PAGE_SIZE, type PushServices, sendPushToUsers } from '../alerts/sendPushToUsers';
@@ -13,7 +12,8 @@ export async function sendResponseAlerts(
   const response = (await getResponses(services.firestore).doc(responseId).get()).data();
   if (!response) return;
 
-  const { docs } = await (services.firestore.collectionGroup('activities') as Query<Activity>)
+  const { docs } = await services.firestore
+    .collectionGroup('activities')
     .where('campaignId', '==', response.campaignId)
     .where('state', '==', 'sent')
     .orderBy('userId')

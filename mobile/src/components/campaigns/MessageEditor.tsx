@@ -1,0 +1,103 @@
+import { type Campaign, isCampaignOpen, type Message } from '@elsesaid/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { openMailApp, openOfficialForm, shareMessage } from '../../hooks/handOffMessage';
+import { useMessageEditor } from '../../hooks/useMessageEditor';
+import { discardDraft, saveDraft } from '../../store/activityStore';
+import { showToast } from '../../store/toastStore';
+import { Button } from '../ui/Button';
+import { Header } from '../ui/Header';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+import { TextButton } from '../ui/TextButton';
+import { ManualSend, type ManualSendReason } from './ManualSend';
+import { MessageFields } from './MessageFields';
+
+export function MessageEditor({ campaign, draft }: { campaign: Campaign; draft: Message | null }) {
+  const navigation = useNavigation();
+  const editor = useMessageEditor(campaign, draft);
+  const [manualSendReason, setManualSendReason] = useState<ManualSendReason | null>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const message = { subject: editor.message.subject.trim(), body: editor.message.body.trim() };
+  const isForm = campaign.method === 'form';
+
+  /** Calls `handOff` for a valid message, and otherwise scrolls to the first error. */
+  function submitMessage(handOff: () => unknown): void {
+    // The screen learns of a passed deadline only once a minute.
+    if (!isCampaignOpen(campaign, Date.now())) return showToast({ message: 'Campaign closed' });
+    const errors = editor.revealErrors();
+    if (errors.subject) return scrollViewRef.current?.scrollTo({ y: 0 });
+    if (errors.body) return scrollViewRef.current?.scrollToEnd();
+    Keyboard.dismiss();
+    handOff();
+  }
+
+  async function sendEmail(): Promise<void> {
+    const result = await openMailApp(campaign, message);
+    if (result !== 'opened') setManualSendReason(result);
+  }
+
+  function discardMessage(): void {
+    discardDraft(campaign.id);
+    navigation.goBack();
+    showToast({
+      message: 'Draft discarded',
+      action: { label: 'Undo', onPress: () => saveDraft(campaign.id, editor.message) },
+    });
+  }
+
+  if (manualSendReason) {
+    return (
+      <ManualSend
+        campaign={campaign}
+        message={message}
+        reason={manualSendReason}
+        onBack={() => setManualSendReason(null)}
+      />
+    );
+  }
+  return (
+    <Screen
+      footer={
+        isForm ? (
+          <Button
+            label="Open official form"
+            icon="open-outline"
+            onPress={() => submitMessage(() => openOfficialForm(campaign, message))}
+          />
+        ) : (
+          <Button
+            label="Send"
+            icon="paper-plane-outline"
+            accessibilityHint="Opens your mail app with this message"
+            onPress={() => submitMessage(sendEmail)}
+          />
+        )
+      }
+    >
+      <Header
+        title="Your message"
+        actions={draft && <IconButton icon="trash-outline" label="Discard draft" onPress={discardMessage} />}
+      />
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerClassName="grow px-5">
+        <MessageFields campaign={campaign} editor={editor} hasDraft={draft !== null} />
+        <View className="flex-row flex-wrap justify-between gap-x-4">
+          {isForm ? (
+            <TextButton
+              label="Share or copy text"
+              icon="share-outline"
+              onPress={() => submitMessage(() => shareMessage(message))}
+            />
+          ) : (
+            <TextButton
+              label="Send another way"
+              onPress={() => submitMessage(() => setManualSendReason('requested'))}
+            />
+          )}
+          {editor.isEdited && <TextButton label="Reset to template" onPress={editor.resetMessage} />}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
