@@ -14,6 +14,7 @@ export function createFakeDevice({ launchUrl }: { launchUrl?: string } = {}) {
     browserUrls: [] as string[],
     externalUrls: [] as string[],
     sharedMessages: [] as string[],
+    settingsOpenCount: 0,
     reviewRequestCount: 0,
   };
 
@@ -21,6 +22,7 @@ export function createFakeDevice({ launchUrl }: { launchUrl?: string } = {}) {
     openBrowser: async (url) => void calls.browserUrls.push(url),
     openUrl: async (url) => void calls.externalUrls.push(url),
     share: async (message) => void calls.sharedMessages.push(message),
+    openSettings: async () => void calls.settingsOpenCount++,
     requestReview: async () => void calls.reviewRequestCount++,
     setAppearance: () => undefined,
     onLink(listener) {

@@ -1,4 +1,4 @@
-import { FirebaseError } from 'firebase/app';
+import type { FirebaseError } from 'firebase/app';
 import { FunctionsError } from 'firebase/functions';
 
 /** `offline`: no answer arrived. `refused`: the same request would fail again. `server`: a later retry may succeed. */

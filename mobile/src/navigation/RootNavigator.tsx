@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useMemo } from 'react';
-import { PushCleanup } from '../components/account/PushCleanup';
+import { PushSync } from '../components/account/PushSync';
 import { SubscriptionSync } from '../components/billing/SubscriptionSync';
 import { ActivitySync } from '../components/campaigns/ActivitySync';
 import { LibrarySync } from '../components/library/LibrarySync';
@@ -22,6 +22,7 @@ import { TopicsScreen } from '../screens/TopicsScreen';
 import { useSessionStore } from '../store/sessionStore';
 import { ColorSchemeContext, useColors } from '../theme/theme';
 import { FONT_FAMILIES } from '../theme/typography';
+import { navigationRef } from './navigationRef';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -88,10 +89,10 @@ function SignedInTasks() {
 export function RootNavigator() {
   const userId = useSessionStore((state) => state.userId);
   return (
-    <NavigationContainer key={userId} theme={useNavigationTheme()}>
+    <NavigationContainer key={userId} ref={navigationRef} theme={useNavigationTheme()}>
       {userId === null ? <SignedOutNavigator /> : <SignedInNavigator />}
       {userId !== null && <SignedInTasks />}
-      <PushCleanup />
+      <PushSync />
     </NavigationContainer>
   );
 }

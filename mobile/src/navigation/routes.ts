@@ -16,7 +16,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Story: { storyId: string };
   Compare: { storyId: string; section?: CompareSection };
-  Search: undefined;
+  Search: { query?: string } | undefined;
   Topics: undefined;
   Account: undefined;
   DeleteAccount: undefined;

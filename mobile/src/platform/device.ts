@@ -13,6 +13,8 @@ export interface Device {
   openBrowser(url: string): Promise<void>;
   /** Hands `url` to another app, and rejects when none accepts it. */
   openUrl(url: string): Promise<void>;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
   share(message: string): Promise<void>;
   requestReview(): Promise<void>;
   /** Applies to the system's own controls, such as the keyboard. */
@@ -32,6 +34,7 @@ export function createDevice(): Device {
     async openUrl(url) {
       await Linking.openURL(url);
     },
+    openSettings: () => Linking.openSettings(),
     async share(message) {
       await Share.share({ message });
     },

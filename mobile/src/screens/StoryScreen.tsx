@@ -14,6 +14,7 @@ import { RefreshControl } from '../components/ui/RefreshControl';
 import { Screen, ScreenScrollView } from '../components/ui/Screen';
 import { useComparison } from '../hooks/useComparison';
 import { useRecordStoryOpened } from '../hooks/useRecordStoryOpened';
+import { useSavedStoryContent } from '../hooks/useSavedStoryContent';
 import { useShareStory } from '../hooks/useShareStory';
 import { refreshOpenStory } from '../hooks/useStory';
 import type { ScreenProps } from '../navigation/routes';
@@ -48,6 +49,7 @@ function FoundStory({ story, banner }: { story: Story; banner: ReactNode }) {
 }
 
 export function StoryScreen({ route }: ScreenProps<'Story'>) {
+  useSavedStoryContent(route.params.storyId);
   return (
     <StoryLoader storyId={route.params.storyId}>
       {(story, banner) => <FoundStory story={story} banner={banner} />}

@@ -2,7 +2,18 @@ import { create, type StateCreator } from 'zustand';
 import { createJSONStorage, persist, type PersistOptions } from 'zustand/middleware';
 import { getActiveUserId, getUserStorage } from './userStorage';
 
-const userStores: { load(): Promise<void> | void; reset(): void }[] = [];
+interface UserStoreLifecycle {
+  /** Runs before the first signed-in screen renders. */
+  load(): Promise<void> | void;
+  /** Runs on sign-out. */
+  reset(): void;
+}
+
+const userStores: UserStoreLifecycle[] = [];
+
+export function registerUserStore(store: UserStoreLifecycle): void {
+  userStores.push(store);
+}
 
 const activeUserStorage = {
   getItem: (name: string) => getUserStorage(getActiveUserId()).getItem(name),
@@ -24,7 +35,7 @@ export function createUserStore<State>(
       skipHydration: true,
     }),
   );
-  userStores.push({
+  registerUserStore({
     load: () => store.persist.rehydrate(),
     reset: () => store.setState(store.getInitialState(), true),
   });

@@ -19,6 +19,12 @@ export function getUserStorage(userId: string | null) {
   const getKey = (name: string) => `${USER_KEY_PREFIX}${userId}:${name}`;
   return {
     getItem: async (name: string) => (isActive() ? AsyncStorage.getItem(getKey(name)) : null),
+    /** The name and value of every item whose name starts with `namePrefix`. */
+    async getItems(namePrefix: string): Promise<[name: string, value: string | null][]> {
+      if (!isActive()) return [];
+      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(getKey(namePrefix)));
+      return (await AsyncStorage.multiGet(keys)).map(([key, value]) => [key.slice(getKey('').length), value]);
+    },
     async setItem(name: string, value: string) {
       if (isActive()) await AsyncStorage.setItem(getKey(name), value);
     },

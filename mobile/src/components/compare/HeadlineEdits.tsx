@@ -9,8 +9,8 @@ import { Span, Text } from '../ui/Text';
 function joinPartsWithout({ parts }: HeadlineEdit, change: 'added' | 'removed'): string {
   return parts
     .filter((part) => part.change !== change)
-    .map((part) => part.text.trim())
-    .join(' ');
+    .map((part) => part.text)
+    .join('');
 }
 
 /** Each edit as a word diff: removed words are struck through, and added ones underlined. */
@@ -32,8 +32,8 @@ export function HeadlineEdits({ edits }: { edits: HeadlineEdit[] }) {
       >
         {edit.parts.map((part, index) => (
           <Fragment key={index}>
-            {index > 0 && ' '}
-            <Span style={partStyles[part.change]}>{part.text.trim()}</Span>
+            {part.change === 'added' && edit.parts[index - 1]?.change === 'removed' && ' '}
+            <Span style={partStyles[part.change]}>{part.text}</Span>
           </Fragment>
         ))}
       </Text>

@@ -16,18 +16,18 @@ interface ScreenProps {
 export function Screen({ children, footer }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const footerPadding = Math.max(insets.bottom, MIN_FOOTER_BOTTOM_PADDING);
+  // The keyboard covers the home bar, so the space kept for the bar may go under it.
+  const homeBarSpace = footer ? footerPadding - MIN_FOOTER_BOTTOM_PADDING : insets.bottom;
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBarSpace} className="flex-1">
         <View className="flex-1" style={{ marginBottom: hasTabBar || footer ? 0 : insets.bottom }}>
           {children}
           <ToastHost />
         </View>
         {footer ? (
-          <View
-            className="gap-2 border-t border-border bg-card px-5 pt-3"
-            style={{ paddingBottom: Math.max(insets.bottom, MIN_FOOTER_BOTTOM_PADDING) }}
-          >
+          <View className="gap-2 border-t border-border bg-card px-5 pt-3" style={{ paddingBottom: footerPadding }}>
             {footer}
           </View>
         ) : null}

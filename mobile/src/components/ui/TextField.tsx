@@ -29,14 +29,24 @@ interface TextFieldProps extends InputProps {
   /** Shown opposite the label, such as a character count. */
   hint?: string;
   error?: string | null;
+  containerClassName?: string;
 }
 
 /** `className` applies to the input, as `min-h-40` does for a multiline one. */
-export function TextField({ label, hint, error, className, onFocus, onBlur, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  hint,
+  error,
+  className,
+  containerClassName,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const validBorder = isFocused ? 'border-link' : 'border-outline';
   return (
-    <View className="gap-1.5">
+    <View className={clsx('gap-1.5', containerClassName)}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="overline">{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
