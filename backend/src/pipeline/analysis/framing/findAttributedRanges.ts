@@ -1,35 +1,45 @@
 import type { TextRange } from '@elsesaid/domain';
+import { findRanges } from './findRanges';
 
-const SPEECH_VERBS = `says?|said|saying|warns?|warned|argues?|insists?|alleges?|tells?|told|believes?|thinks?|suggests?|admits?|
-  declares?|predicts?|claims|claimed|finds?|denies|concedes`;
-const JUDGEMENT_VERBS = `accus(?:es?|ed|ing)|call(?:s|ed|ing)|slam(?:s|med)?|blast(?:s|ed)?|rips?|brand(?:s|ed)|label(?:s|l?ed)|
-  criticis(?:es?|ed)|criticiz(?:es?|ed)|condemn(?:s|ed)?|denounc(?:es?|ed)|decr(?:y|ies)|blam(?:es?|ed)|prais(?:es?|ed)|
-  hail(?:s|ed)?|laud(?:s|ed)?|dismiss(?:es|ed)?|describ(?:es?|ed)|urg(?:es?|ed)|vows?|sue[sd]?|charged|convicted|alleged(?:ly)?|
-  allegations?|accusations?|apologi[sz]es|according to`;
-const SECTION_NAMES =
-  'opinion|editorial|analysis|comment|commentary|column|op-ed|review|exclusive|breaking|watch|video|live|update|fact check';
-
-function compilePattern(source: string): RegExp {
-  return new RegExp(source.replace(/\n\s*/g, ''), 'giu');
+/** Returns a group that matches any of the whitespace-separated `words` as a whole word. */
+function joinAlternatives(words: string): string {
+  return String.raw`\b(?:${words.trim().split(/\s+/).join('|')})\b`;
 }
 
+const SPEECH_VERB = joinAlternatives(`
+  admits? alleges? argues? believes? claimed claims concedes declares? denies finds? insists? predicts? said saying
+  says? suggests? tells? thinks? told warned warns?
+`);
+
+/** Words after which a headline gives someone's charge or verdict. */
+const JUDGEMENT_WORD = joinAlternatives(`
+  according accusations? accused accuses? accusing allegations? alleged allegedly apologi[sz]es blamed blames? blasted
+  blasts? branded brands called calling calls charged condemned condemns? convicted critici[sz]ed critici[sz]es? decries
+  decry denounced denounces? described describes? dismissed dismisses hailed hails? labell?ed labels lauded lauds?
+  praised praises? rips? slammed slams? sued sues? urged urges? vows?
+`);
+
+/** Words before a colon that name no speaker. */
+const SECTION_LABEL = joinAlternatives(`
+  analysis breaking column comment commentary editorial exclusive fact live op-ed opinion review the update video watch
+`);
+
 const ATTRIBUTION_PATTERNS = [
-  // Text in double or single quotation marks; an apostrophe inside a word closes nothing.
+  // Text in double quotation marks.
   /["“][^"”]*(?:["”]|$)/gu,
+  // Text in single quotation marks, which an apostrophe inside a word neither opens nor closes.
   /(?<![\p{L}\p{N}])['‘].*?(?:['’](?![\p{L}\p{N}])|$)/gu,
   // "Minister says the plan is …", up to the end of the sentence or to a contrast that the outlet draws.
-  compilePattern(String.raw`(?<=\b(?:${SPEECH_VERBS}|${JUDGEMENT_VERBS})\b).*?(?=[;—]|(?<=\p{L}{4})[.?!] |\bbut\b|$)`),
+  new RegExp(String.raw`(?:${SPEECH_VERB}|${JUDGEMENT_WORD}).*?(?=[;—]|(?<=\p{L}{4})[.?!] |\bbut\b|$)`, 'giu'),
   // "The plan is …, minister says" and "The plan is …, says minister".
-  compilePattern(String.raw`^.*(?=[,:] (?:[^,]*\b(?:${SPEECH_VERBS})\W*$|(?:says?|warns?|according to) ))`),
-  // "Minister: the plan is …".
-  compilePattern(String.raw`(?<=^(?!(?:${SECTION_NAMES}):|the )(?:[^\s:]+ ){0,3}[^\s:]+:) .*`),
-  // "The plan is …: minister".
-  /^.*(?=: (?:\S+ )?\S+$)/gu,
+  new RegExp(String.raw`^.*(?=[,:] (?:[^,]*${SPEECH_VERB}\W*$|(?:says?|warns?|according to) ))`, 'giu'),
+  // "Minister: the plan is …", for a speaker of up to five words.
+  new RegExp(String.raw`: (?<=^(?!${SECTION_LABEL})(?:[^\s:]+ ){0,4}[^\s:]+: ).*`, 'giu'),
+  // "The plan is …: minister", for a speaker of up to three words.
+  /^.*(?=: (?:\S+ ){0,2}\S+$)/gu,
 ];
 
 /** Returns the parts of `headline` that quote or paraphrase someone other than the outlet. */
 export function findAttributedRanges(headline: string): TextRange[] {
-  return ATTRIBUTION_PATTERNS.flatMap((pattern) =>
-    Array.from(headline.matchAll(pattern), ({ 0: text, index }) => ({ start: index, end: index + text.length })),
-  );
+  return ATTRIBUTION_PATTERNS.flatMap((pattern) => findRanges(headline, pattern));
 }

@@ -1,8 +1,10 @@
-/** Fixed terms in which a loaded word is literal, in the format of `PhraseLists`. */
+/** Fixed terms in which a loaded word is literal. */
 export const LITERAL_PHRASES = `
-  animal/child cruelty, bad weather/loan/loans/debt, cruelty to animals, disaster aid/declaration/relief/response/zone,
-  engine/heart/kidney/liver/organ/power/system/bank failure, failed coup/test/launch, false alarm/positive/statements,
-  horror film/movie, ice/sea caves, incompetent to stand, lie/lies/lying in state/repose, lie detector, natural disaster,
-  nuclear/toxic/plastic/food waste, panic attack/attacks/buying, pension scheme, ponzi scheme,
-  reckless driving/driver/endangerment/homicide/conduct, toxic fumes/chemicals/gas, war on drugs/terror, wrong way,
+  animal/child cruelty, bad weather/loan/loans/debt, brave new world, cruel and unusual, cruelty to animals,
+  dangerous driving, deceptive practices/advertising/marketing, deceptive trade/business practices,
+  dereliction of duty charge/charges, disaster aid/declaration/relief/response/zone,
+  engine/heart/kidney/liver/organ/power/system/bank failure, failed coup/test/launch, incompetent to stand,
+  indecent assault/exposure/images, lies/lying in state/repose, malign influence, natural disaster,
+  obscene material/images, outburst flood, reckless driving/driver/endangerment/homicide/conduct/manslaughter,
+  scary movie, self-inflicted gunshot/wound, toxic fumes/chemicals/gas/waste, war on drugs/terror, wrong way,
 `;
