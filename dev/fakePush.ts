@@ -14,7 +14,6 @@ interface FakeDeviceState {
   isServiceReachable: boolean;
   token: string | null;
   launchUrl: string | null;
-  settingsOpenCount: number;
 }
 
 /** A test drives it through `state`, `emitAlert` and `tapAlert`; a developer through the dev server's /push page. */
@@ -26,7 +25,6 @@ export function createFakePush({ devServerUrl }: Pick<StackAddress, 'devServerUr
     isServiceReachable: true,
     token: null,
     launchUrl: null,
-    settingsOpenCount: 0,
   };
   const receiveHandlers = new Set<(alert: PushAlert) => void>();
   const openHandlers = new Set<(url: string) => void>();
@@ -81,9 +79,6 @@ export function createFakePush({ devServerUrl }: Pick<StackAddress, 'devServerUr
       const { launchUrl } = state;
       state.launchUrl = null;
       return launchUrl;
-    },
-    async openSettings() {
-      state.settingsOpenCount += 1;
     },
   };
   return { ...push, state, emitAlert, tapAlert };

@@ -20,6 +20,24 @@ export type SavedStory = z.infer<typeof savedStorySchema>;
 export const followSchema = z.object({ userId: idSchema, topicId: idSchema, createdAt: timestampSchema });
 export type Follow = z.infer<typeof followSchema>;
 
+/** A user's saved stories by story id, and follows by topic id; each key is the name of its collection. */
+export interface Library {
+  savedStories: Record<string, SavedStory>;
+  follows: Record<string, Follow>;
+}
+
+export const LIBRARY_LIMITS = { savedStories: MAX_SAVED_STORY_COUNT, follows: MAX_FOLLOW_COUNT };
+
+/** Adds `document` under `id`, or removes that id when `document` is null. */
+export const libraryChangeSchema = z.discriminatedUnion('collection', [
+  z.object({ collection: z.literal('savedStories'), id: idSchema, document: savedStorySchema.nullable() }),
+  z.object({ collection: z.literal('follows'), id: idSchema, document: followSchema.nullable() }),
+]);
+export type LibraryChange = z.infer<typeof libraryChangeSchema>;
+
+/** `users/{userId}/counters/{collection}`, through which the rules enforce `LIBRARY_LIMITS`. */
+export const libraryCounterSchema = z.object({ count: z.number().int(), lastChangedId: idSchema });
+
 // Firestore indexes the first 1,500 bytes of a value, and the server looks accounts up by token.
 const MAX_PUSH_TOKEN_LENGTH = 1024;
 

@@ -1,6 +1,5 @@
 import { ANDROID_ALERT_CHANNEL_ID, type PushAlert, pushAlertSchema, SECOND_MS } from '@elsesaid/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Push, PushPermission } from './push';
@@ -81,6 +80,5 @@ export function createDevicePush(): Push {
       Notifications.clearLastNotificationResponse();
       return url;
     },
-    openSettings: () => Linking.openSettings(),
   };
 }

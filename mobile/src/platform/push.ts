@@ -18,6 +18,4 @@ export interface Push {
   onOpen(handler: (url: string) => void): () => void;
   /** Returns, once, the URL of the alert whose tap launched the app. */
   consumeLaunchUrl(): string | null;
-  /** Opens the app's page in the system settings. */
-  openSettings(): Promise<void>;
 }
