@@ -47,7 +47,8 @@ it.each([
     name: 'a consent form alone',
     page: { paragraphs: Array(30).fill('Vendors may store identifiers on your device.') },
   },
-  { name: 'too many elements', page: { footer: '<i>'.repeat(30_000) } },
+  { name: 'too many elements', page: { footer: '<br>'.repeat(30_000) } },
+  { name: 'too deep nesting', page: { footer: '<div>'.repeat(300) } },
 ])('reads nothing from a page with $name', ({ page }) => {
   expect(extractText(renderPage(page))).toBeNull();
 });

@@ -14,6 +14,8 @@ import {
 const MIN_FULL_WORD_COUNT = 150;
 const MAX_BODY_LENGTH = 100_000;
 const MAX_ELEMENT_COUNT = 20_000;
+// Readability's time grows with the square of the nesting depth.
+const MAX_ELEMENT_DEPTH = 200;
 const MIN_DECLARED_WORD_SHARE = 0.8;
 const MIN_HEADLINE_WORD_SHARE = 0.25;
 const STEM_LENGTH = 5;
@@ -43,6 +45,14 @@ function matchesHeadline(body: string, headline: string): boolean {
   return headlineStems.filter((stem) => bodyStems.has(stem)).length >= headlineStems.length * MIN_HEADLINE_WORD_SHARE;
 }
 
+function measureDepth(document: Document): number {
+  let depth = 0;
+  for (let level = [...document.children]; level.length > 0; depth++) {
+    level = level.flatMap((element) => [...element.children]);
+  }
+  return depth;
+}
+
 function extractContentBlocks(document: Document): string[] {
   // A block that is one link advertises another article, whose headline is no part of this report.
   for (const link of document.querySelectorAll('a')) {
@@ -59,7 +69,7 @@ export function extractArticleText(html: string, { url, title }: { url: string; 
   if (extractParagraphs(html).some(isAccessPrompt)) return null;
 
   const { document } = parseHTML(html);
-  if (!document.querySelector('body')) return null;
+  if (!document.querySelector('body') || measureDepth(document) > MAX_ELEMENT_DEPTH) return null;
   // Readability removes elements from the document, so this check runs first.
   const isPaginated = hasNextPage(document, url);
   const blocks = extractContentBlocks(document);

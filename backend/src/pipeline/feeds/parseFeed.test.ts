@@ -82,6 +82,10 @@ it('shortens a long description at a word boundary', () => {
   expect(parseItem({ description: 'harbour '.repeat(500) }).description).toMatch(/^(harbour ){74}harbour…$/);
 });
 
+it('names a truncated JSON feed as malformed', () => {
+  expect(() => parseFeed(DOCUMENTS.JSON.slice(0, -5), FEED_URL)).toThrow('not well-formed');
+});
+
 it('accepts a feed without items', () => {
   expect(parseFeed(renderRss(), FEED_URL)).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { FetchError } from './fetchError';
 
 const MAX_FEED_ITEM_COUNT = 500;
 const HTML_DOCUMENT_START = /^\s*<(!doctype html|html)/i;
+const JSON_FEED_MARKER = 'jsonfeed.org';
 const XML_FEED_END = /<\/(\w+:)?(rss|feed|rdf)\s*>/i;
 
 /** An item in any feed format, with its fields as the publisher wrote them. */
@@ -65,8 +66,10 @@ function parseDocument(text: string): AnyFeed {
   try {
     return parseFeed(text, { maxItems: MAX_FEED_ITEM_COUNT });
   } catch (error) {
-    if (error instanceof DetectError) throw new FetchError('notAFeed', 'Body is not RSS, Atom or JSON Feed');
-    throw new FetchError('malformedFeed', 'Body is not well-formed');
+    if (error instanceof DetectError && !text.includes(JSON_FEED_MARKER)) {
+      throw new FetchError('notAFeed', `Body is not RSS, Atom or JSON Feed: length=${text.length}`);
+    }
+    throw new FetchError('malformedFeed', 'Body is not well-formed XML or JSON');
   }
 }
 
