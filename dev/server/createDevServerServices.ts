@@ -3,7 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { getFunctions } from 'firebase-admin/functions';
 import { createCloudTaskQueue } from '../../backend/src/adapters/cloudTaskQueue';
-import { builtInAnalyzer } from '../../backend/src/pipeline/analysis/builtInAnalyzer';
+import { createAnalyzer } from '../../backend/src/adapters/createAnalyzer';
 import { createSmtpMailer } from '../../backend/src/adapters/mailer';
 import { createWebClient } from '../../backend/src/adapters/web/webClient';
 import { loadSettings } from '../../backend/src/config';
@@ -44,7 +44,7 @@ export function createDevServerServices({
       // The sample outlets share one host, which needs no rate limit; real outlets keep the default.
       hostIntervalMs: process.env.ELSESAID_LIVE === 'true' ? undefined : 0,
     }),
-    analyzer: builtInAnalyzer,
+    analyzer: createAnalyzer(process.env),
     pushSender: createFakePushSender(devServerUrl),
     appStores: createFakeAppStores(devServerUrl),
   };

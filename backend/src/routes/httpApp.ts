@@ -10,7 +10,7 @@ import { type RefusalCode, RefusalError } from '../errors';
 
 const MAX_REQUEST_BYTES = 128 * 1024;
 
-const STATUS_BY_REFUSAL_CODE: Record<RefusalCode, ContentfulStatusCode> = {
+export const STATUS_BY_REFUSAL_CODE: Record<RefusalCode, ContentfulStatusCode> = {
   'invalid-argument': 400,
   unauthenticated: 401,
   'permission-denied': 403,

@@ -1,0 +1,10 @@
+export type { Site } from './layout';
+export { renderContactPage } from './pages/contactPage';
+export { renderDeletionAddressPage, renderDeletionCodePage, renderDeletionResultPage } from './pages/deletionPages';
+export { renderHomePage } from './pages/homePage';
+export { renderMethodPage } from './pages/methodPage';
+export { renderNoticePage } from './pages/noticePage';
+export { renderPrivacyPage } from './pages/privacyPage';
+export { renderCampaignPage, renderStoryPage } from './pages/sharedPages';
+export { renderTermsPage } from './pages/termsPage';
+export { STYLES } from './styles';
