@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { categorySchema, httpUrlSchema, idSchema, timestampSchema } from './common';
 
-export const FEED_ERROR_CODES = [
+const FEED_ERROR_CODES = [
   'unsupportedUrl',
   'privateAddress',
   'unreachable',
@@ -30,7 +30,7 @@ export const FEED_ERROR_LABELS: Record<FeedErrorCode, string> = {
 
 const feedErrorSchema = z.object({ code: z.enum(FEED_ERROR_CODES), message: z.string(), occurredAt: timestampSchema });
 
-export const feedHealthSchema = z.object({
+const feedHealthSchema = z.object({
   lastSuccessAt: timestampSchema.nullable(),
   newestItemAt: timestampSchema.nullable(),
   isStale: z.boolean(),

@@ -6,7 +6,7 @@ const NON_PROSE_TAG = /^(script|style|template|svg|figcaption|button)$/;
 // Control characters other than white space, soft hyphens, zero-width spaces and bidirectional overrides.
 const INVISIBLE_CHARACTER = /(?!\s)\p{Cc}|[\u00ad\u200b\u202a-\u202e\u2066-\u2069]/gu;
 
-export function cleanText(text: string): string {
+function cleanText(text: string): string {
   return text.replace(INVISIBLE_CHARACTER, '').replace(/\s+/g, ' ').trim().normalize();
 }
 
