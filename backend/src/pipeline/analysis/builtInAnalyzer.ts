@@ -1,14 +1,27 @@
 import type { AnalysisDraft } from './analysisDraft';
 import type { Analyzer, SourceArticle } from './analyzer';
+import { draftFigures } from './builtIn/draftFigures';
+import { draftFrames } from './builtIn/draftFrames';
+import { draftMissingFacts } from './builtIn/draftMissingFacts';
+import { draftNarrative } from './builtIn/draftNarrative';
+import { listCandidates } from './builtIn/listCandidates';
+import { selectCoreArticles } from './builtIn/selectCoreArticles';
+import { parseStory } from './text/parseStory';
 
 function draftAnalysis(articles: SourceArticle[]): AnalysisDraft {
-  const claims = articles.slice(0, 3).map(({ id, description, title }) => {
-    const text = description ?? title;
-    return { text, passages: [{ articleId: id, text }] };
-  });
-  return { summary: claims.slice(0, 1), fullStory: [claims.slice(1)], frames: [], missingFacts: [], figures: [] };
+  const story = parseStory(articles);
+  const coreArticles = selectCoreArticles(story);
+  const { figures, disputedSentences } = draftFigures(story);
+  const candidates = listCandidates(coreArticles).filter(({ sentence }) => !disputedSentences.has(sentence));
+  return {
+    ...draftNarrative(candidates, coreArticles),
+    frames: draftFrames(story),
+    missingFacts: draftMissingFacts(candidates, coreArticles, story),
+    figures,
+  };
 }
 
+/** Selects the outlets' own sentences, and needs no network. */
 export const builtInAnalyzer: Analyzer = {
   model: 'built-in',
   analyze: async (articles) => draftAnalysis(articles),

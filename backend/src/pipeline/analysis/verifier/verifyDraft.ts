@@ -1,41 +1,21 @@
 import type { Analysis } from '@elsesaid/domain';
-import type { AnalysisDraft, DraftClaim } from '../analysisDraft';
+import type { AnalysisDraft } from '../analysisDraft';
 import type { SourceArticle } from '../analyzer';
+import { parseStory } from '../text/parseStory';
+import { verifyFigures } from './verifyFigures';
+import { verifyFrames } from './verifyFrames';
+import { verifyMissingFacts } from './verifyMissingFacts';
+import { verifyNarrative } from './verifyNarrative';
 
 export type AnalysisContent = Pick<Analysis, 'summary' | 'fullStory' | 'frames' | 'missingFacts' | 'figures'>;
 
+/** Drops whatever in `draft` the text of `articles` does not bear out, and attaches the evidence for the rest. */
 export function verifyDraft(draft: AnalysisDraft, articles: SourceArticle[]): AnalysisContent {
-  const verifyClaim = (claim: DraftClaim) => {
-    const passages = claim.passages.flatMap(({ articleId, text }) =>
-      articles
-        .filter(
-          ({ id, title, description, body }) => id === articleId && `${title} ${description} ${body}`.includes(text),
-        )
-        .map(({ outletId, url }) => ({ outletId, articleUrl: url, text, highlights: [] })),
-    );
-    return passages.length > 0 ? [{ text: claim.text, passages, reportingOutletCount: passages.length }] : [];
-  };
-  const frames = articles
-    .toSorted((first, second) => first.publishedAt - second.publishedAt)
-    .filter((article, index, sorted) => sorted.findIndex(({ outletId }) => outletId === article.outletId) === index)
-    .map(({ outletId, outlet, title, url, publishedAt, readDepth }) => ({
-      outletId,
-      outlet,
-      headline: title,
-      articleUrl: url,
-      publishedAt,
-      readDepth,
-      quote: null,
-      speaker: null,
-      framing: 'neutral' as const,
-      framingHighlights: [],
-      isOpinion: false,
-    }));
+  const story = parseStory(articles);
   return {
-    summary: draft.summary.flatMap(verifyClaim),
-    fullStory: draft.fullStory.map((claims) => claims.flatMap(verifyClaim)).filter(({ length }) => length > 0),
-    frames,
-    missingFacts: [],
-    figures: [],
+    ...verifyNarrative(draft, story),
+    frames: verifyFrames(draft.frames, story),
+    missingFacts: verifyMissingFacts(draft, story),
+    figures: verifyFigures(draft.figures, story),
   };
 }

@@ -1,0 +1,107 @@
+import { findQuantities, type Quantity } from '../text/findQuantities';
+import type { ArticleSentence } from '../text/parseArticle';
+import type { Token } from '../text/parseSentences';
+
+const HEDGE_PATTERN =
+  /(?:\b(?:at least|more than|fewer than|less than|as many as|as much as|up to|close to|an estimated|about|around|nearly|almost|roughly|approximately|over|under|some|just|only) )+$/i;
+const LOWER_BOUND_PATTERN = /(?:more than|over) $/i;
+const UPPER_BOUND_PATTERN = /(?:fewer than|less than|as many as|as much as|up to|under) $/i;
+/** A part, an increment, a rate or an end of a range is not the quantity itself. */
+const PARTIAL_BEFORE_PATTERN =
+  /(?:\b(?:another|additional|further|extra|other|first|last|remaining|including|between|from|of the|every|each)|\d\S* (?:to|and|or)|[\d-]) ?$/i;
+const PARTIAL_AFTER_PATTERN =
+  /^(?:[-–:]| (?:more|other|additional|extra|of (?:the|them|those|whom|which|its|their)|out of|in \d+|(?:to|or|and) \W?\d)\b)/i;
+const TIME_NOUN_PATTERN = /^(?:second|minute|hour|day|week|month|quarter|year|decade|century|time|[ap]\.?m\.?)$/;
+const PEOPLE_NOUN_PATTERN = /^(?:people|person)$/;
+const TOLL_PATTERN = /\b(?:death toll|number of (?:dead|deaths))\b[^,.\d]{0,60}\b(?:to|at|of|reached|is) $/i;
+
+/** An amount with what it measures. Two measurements of one quantity have the same `key`. */
+export interface Measurement {
+  sentence: ArticleSentence;
+  quantity: Quantity;
+  key: string;
+  /** Such as "people treated in hospital". */
+  label: string;
+  bound: 'lower' | 'upper' | null;
+}
+
+type Subject = Pick<Measurement, 'key' | 'label'>;
+
+const joinTokens = (tokens: Token[]) => tokens.map(({ text }) => text).join(' ');
+
+/** Reads "were treated in hospital" from the tokens that follow a noun phrase. */
+function readPredicate(tokens: Token[]): { verb: Token; label: string } | null {
+  const verbIndex = tokens.findIndex(({ partOfSpeech }) => partOfSpeech !== 'AUX' && partOfSpeech !== 'ADV');
+  const [verb, particle, object] = tokens.slice(verbIndex);
+  if (!verb?.term || (verb.partOfSpeech !== 'VERB' && !/^(?:dead|missing)$/.test(verb.text))) return null;
+  const hasBareObject =
+    /^(?:in|to)$/.test(particle?.text ?? '') && object?.partOfSpeech === 'NOUN' && object.text === object.lemma;
+  const words = tokens.slice(verbIndex, verbIndex + (hasBareObject ? 3 : 1));
+  const isPassive = verb.partOfSpeech !== 'VERB' || tokens.slice(0, verbIndex).some(({ lemma }) => lemma === 'be');
+  return {
+    verb,
+    label: isPassive ? joinTokens(words) : `that ${joinTokens([...tokens.slice(0, verbIndex), ...words])}`,
+  };
+}
+
+function readCountSubject({ nounTokens }: Quantity, tokensBefore: Token[], tokensAfter: Token[]): Subject | null {
+  const noun = nounTokens.at(-1);
+  if (!noun?.term || TIME_NOUN_PATTERN.test(noun.lemma)) return null;
+  const nounKey = PEOPLE_NOUN_PATTERN.test(noun.lemma) ? 'people' : nounTokens.map(({ term }) => term).join(' ');
+  const nounLabel = joinTokens(nounTokens);
+
+  const governingVerb = tokensBefore.at(-1);
+  const predicate = readPredicate(tokensAfter.slice(nounTokens.length));
+  if (predicate)
+    return {
+      key: `${nounKey} ${predicate.verb.term}`,
+      label: `${nounLabel} ${predicate.label}`.replace(/^people that/, 'people who'),
+    };
+  if (governingVerb?.partOfSpeech !== 'VERB' || !governingVerb.term) return null;
+  const participle = governingVerb.text.replace(/ing$/, 'ed');
+  return {
+    key: `${nounKey} ${governingVerb.term}`,
+    label:
+      /^(?:kill|injur|wound)ed$/.test(participle) || governingVerb.text.endsWith('ed')
+        ? `${nounLabel} ${participle}`
+        : nounLabel,
+  };
+}
+
+/** Reads "a $4 million fine", "a fine of $4 million" and "will cost $4 million". */
+function readMoneySubject({ unit, nounTokens }: Quantity, tokensBefore: Token[]): Subject | null {
+  const [noun, link] = tokensBefore.slice(-2);
+  const nounBefore = noun?.partOfSpeech === 'NOUN' && /^(?:of|at)$/.test(link?.text ?? '') ? [noun] : [];
+  const verbBefore = link && /^(?:cost|fine|raise|pay)$/.test(link.lemma) ? [link] : [];
+  const labelTokens = [nounTokens, nounBefore, verbBefore].find(({ length }) => length > 0) ?? [];
+  const head = labelTokens.at(-1);
+  if (!head?.term) return null;
+  const label =
+    head.partOfSpeech !== 'VERB'
+      ? joinTokens(labelTokens)
+      : head.lemma === 'cost'
+        ? 'cost'
+        : `amount ${head.lemma === 'pay' ? 'paid' : `${head.lemma}d`}`;
+  return { key: `${unit} ${head.term}`, label };
+}
+
+export function findMeasurements(sentence: ArticleSentence): Measurement[] {
+  const { text, tokens } = sentence;
+  return findQuantities(sentence).flatMap((quantity): Measurement[] => {
+    const hedge = HEDGE_PATTERN.exec(text.slice(0, quantity.start))?.[0] ?? '';
+    const textBefore = text.slice(0, quantity.start - hedge.length);
+    const isYear = /^(?:19|20)\d\d$/.test(quantity.text);
+    if (isYear || PARTIAL_BEFORE_PATTERN.test(textBefore) || PARTIAL_AFTER_PATTERN.test(text.slice(quantity.end)))
+      return [];
+
+    const tokensBefore = tokens.filter(({ end }) => end <= textBefore.length);
+    const tokensAfter = tokens.filter(({ start }) => start >= quantity.end);
+    let subject: Subject | null;
+    if (TOLL_PATTERN.test(textBefore)) subject = { key: 'people die', label: 'deaths' };
+    else if (quantity.unit) subject = readMoneySubject(quantity, tokensBefore);
+    else subject = readCountSubject(quantity, tokensBefore, tokensAfter);
+
+    const bound = LOWER_BOUND_PATTERN.test(hedge) ? 'lower' : UPPER_BOUND_PATTERN.test(hedge) ? 'upper' : null;
+    return subject ? [{ sentence, quantity, bound, ...subject }] : [];
+  });
+}

@@ -1,0 +1,55 @@
+import type { DraftClaim } from '../analysisDraft';
+import type { ArticleSentence } from '../text/parseArticle';
+import type { Sentence } from '../text/parseSentences';
+import { CONNECTIVE_PATTERN } from './isStandalone';
+import { findNames, findPerson } from './people';
+
+/** "The move" and its like stand for the previous sentence, whatever was said earlier. */
+const SUMMARIZING_NOUN_PATTERN =
+  /^(?:move|step|news|comment|remark|statement|announcement|development|revelation|incident|episode|issue|matter|situation|idea|figure|number|change|action|effort|claim|response|result|exchange|source|person|official|spokes\w+|group|pair|latter)$/;
+
+/**
+ * Counts the phrases such as "the letter" whose noun is not in `knownTerms`. A phrase that goes on to say which one it
+ * means, as "the head of the union" does, needs no earlier mention.
+ */
+export function countUnknownReferences({ tokens }: Sentence, knownTerms: ReadonlySet<string>): number {
+  const verbIndex = tokens.findIndex(({ partOfSpeech }) => partOfSpeech === 'VERB' || partOfSpeech === 'AUX');
+  let count = 0;
+  tokens.forEach(({ lemma }, index) => {
+    if (lemma !== 'the') return;
+    const followingTokens = tokens.slice(index + 1);
+    const length = followingTokens.findIndex(({ partOfSpeech }) => !['NOUN', 'ADJ', 'PROPN'].includes(partOfSpeech));
+    const phrase = followingTokens.slice(0, length);
+    const noun = phrase.at(-1);
+    const isSpecified =
+      phrase.length > 1 || /^(?:of|that|who|to|for|between|by|from)$/.test(followingTokens[length]?.lemma ?? '');
+    if (noun?.partOfSpeech !== 'NOUN' || isSpecified) return;
+    const isSubject = index < verbIndex;
+    if (isSubject && SUMMARIZING_NOUN_PATTERN.test(noun.lemma)) count += 2;
+    else if (noun.term && !knownTerms.has(noun.term)) count += isSubject ? 2 : 1;
+  });
+  return count;
+}
+
+/** Cuts the links to the sentence's own article, and names in full each person whom `precedingText` has not. */
+export function toDraftClaim(sentence: ArticleSentence, precedingText: string): DraftClaim {
+  let text = sentence.text
+    .replace(CONNECTIVE_PATTERN, '')
+    .replace(/^([^“"‘,]*?)(?<!but|and) also\b|^([^“"‘,]*), (?:however|meanwhile),/, '$1$2');
+  const mentions = findNames(text);
+  for (const mention of mentions.toReversed()) {
+    const isFirstMention = mentions.find(({ surname }) => surname === mention.surname) === mention;
+    if (!mention.isSurnameOnly || !isFirstMention || precedingText.includes(mention.surname)) continue;
+    const textBefore = text.slice(0, mention.start);
+    const person = findPerson(sentence.article, mention.surname);
+    if (!person || /["“‘]|\b(?:the|an?) $/i.test(textBefore)) continue;
+    const textAfter = text.slice(mention.start + mention.text.length);
+    const isSubject = /(?:^|, )$/.test(textBefore) && textAfter.startsWith(' ');
+    const introduction = person.role && !/\d/.test(person.role) ? `${person.name}, ${person.role},` : person.titledName;
+    text = textBefore + (isSubject ? introduction : person.name) + textAfter;
+  }
+  return {
+    text: text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase()).replace(/ ([,.])(?= |$)/g, '$1'),
+    passages: [{ articleId: sentence.article.source.id, text: sentence.text }],
+  };
+}

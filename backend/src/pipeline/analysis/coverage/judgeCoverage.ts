@@ -1,0 +1,78 @@
+import type { OutletCoverage } from '@elsesaid/domain';
+import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
+import type { ParsedOutlet } from '../text/parseStory';
+import { checkClaim, type Claim } from './checkClaim';
+import { computeSimilarity } from './computeSimilarity';
+import type { WordingMatch } from './matchWording';
+
+/** Below this, an article is about another side of the story, and had no reason to mention the claim. */
+const MIN_SAME_SUBJECT_SIMILARITY = 0.3;
+const CLEAR_MATCH_SHARE = 0.45;
+const MAX_ALTERNATIVE_WORDING_COUNT = 3;
+
+export type Verdict =
+  Exclude<OutletCoverage, { status: 'reported' }> | ({ status: 'reported'; outletId: string } & WordingMatch);
+
+/** True when a reader can see the claim in the matched sentence. */
+export function isClearMatch({ share }: WordingMatch): boolean {
+  return share >= CLEAR_MATCH_SHARE;
+}
+
+/** Returns the closest sentence of any of `articles` that report `claim`, or null. */
+export function findReport(claim: Claim, articles: ParsedArticle[]): WordingMatch | null {
+  if (articles.includes(claim.origin.article)) return { sentence: claim.origin, share: 1 };
+  const reports = articles.map((article) => checkClaim(claim, article)).filter((check) => check.status === 'reported');
+  return reports.toSorted((first, second) => second.share - first.share)[0] ?? null;
+}
+
+function judgeNonReportingOutlet(
+  { id: outletId, articles }: ParsedOutlet,
+  claim: Claim,
+  reports: ArticleSentence[],
+  firstReportedAt: number,
+): Verdict {
+  if (!articles.every(({ isFullyRead }) => isFullyRead))
+    return { status: 'unverified', outletId, reason: 'partialText' };
+
+  const isAbsent = (article: ParsedArticle) =>
+    checkClaim(claim, article).status === 'omitted' &&
+    reports.every((sentence) => checkClaim({ sentence, origin: sentence }, article).status !== 'reported');
+  const laterArticles = articles.filter(({ source }) => source.publishedAt >= firstReportedAt);
+  const laterNews = laterArticles.filter(({ isOpinion }) => !isOpinion);
+  if (laterArticles.length > 0 && laterNews.length === 0) return { status: 'unverified', outletId, reason: 'opinion' };
+  if (!articles.every(isAbsent)) return { status: 'unverified', outletId, reason: 'unsure' };
+
+  const sources = articles.map(({ source }) => source);
+  if (laterArticles.length === 0) {
+    return {
+      status: 'predatesFact',
+      outletId,
+      publishedAt: Math.max(...sources.map(({ publishedAt }) => publishedAt)),
+    };
+  }
+  if (laterNews.every((article) => computeSimilarity(article, claim.origin.article) < MIN_SAME_SUBJECT_SIMILARITY)) {
+    return { status: 'unverified', outletId, reason: 'unsure' };
+  }
+  const wordCount = articles.reduce((sum, article) => sum + article.wordCount, 0);
+  return { status: 'omitted', outletId, wordCount, readAt: Math.max(...sources.map(({ readAt }) => readAt)) };
+}
+
+/** Returns one verdict on `claim` for each of `outlets`, judged across all its articles. */
+export function judgeCoverage(claim: Claim, outlets: ParsedOutlet[]): Verdict[] {
+  const reports = outlets.map(({ articles }) => findReport(claim, articles));
+  const matches = reports.filter((report) => report !== null);
+  const firstReportedAt = Math.min(
+    ...[claim.origin, ...matches.map(({ sentence }) => sentence)].map(({ article }) => article.source.publishedAt),
+  );
+  // An outlet that matches another outlet's wording of the claim is not accused either.
+  const otherWordings = matches
+    .filter((match) => match.sentence !== claim.origin && isClearMatch(match))
+    .slice(0, MAX_ALTERNATIVE_WORDING_COUNT)
+    .map(({ sentence }) => sentence);
+
+  return outlets.map((outlet, index) => {
+    const report = reports[index];
+    if (!report) return judgeNonReportingOutlet(outlet, claim, otherWordings, firstReportedAt);
+    return { status: 'reported', outletId: outlet.id, sentence: report.sentence, share: report.share };
+  });
+}

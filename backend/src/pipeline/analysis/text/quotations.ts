@@ -1,0 +1,18 @@
+import type { TextRange } from '@elsesaid/domain';
+
+// A quotation that continues in the next paragraph has no closing mark. A single mark between letters is an apostrophe.
+const QUOTATION_PATTERN =
+  /(?:“|(?<![\p{L}\d.,!?])"(?=\S))(?<doubleQuoted>[^“”"]+)(?:[”"]|$)|(?<=^|[ (])[‘'](?=\p{L})(?<singleQuoted>(?:[^‘’'“”"]|(?<=\p{L})[’'](?=\p{L}))+)(?:[’'](?!\p{L})|$)/gu;
+
+/** Returns the ranges of `paragraph` that are inside quotation marks, without the marks. */
+export function findQuotations(paragraph: string): TextRange[] {
+  return [...paragraph.matchAll(QUOTATION_PATTERN)].map(({ index, groups = {} }) => ({
+    start: index + 1,
+    end: index + 1 + (groups.doubleQuoted ?? groups.singleQuoted ?? '').length,
+  }));
+}
+
+/** Replaces typographic quotation marks and dashes with ASCII ones, keeping every offset. */
+export function foldPunctuation(text: string): string {
+  return text.replace(/[“”]/g, '"').replace(/[‘’]/g, "'").replace(/[–—]/g, '-');
+}

@@ -1,0 +1,79 @@
+import type { DraftClaim } from '../analysisDraft';
+import type { Claim } from '../coverage/checkClaim';
+import { findAmounts } from '../text/amounts';
+import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
+import { computeTermShare, parseClaim, type Sentence } from '../text/parseSentences';
+import type { ParsedStory } from '../text/parseStory';
+import { findQuotations } from '../text/quotations';
+import { locatePassages, locateText, MAX_PASSAGE_LENGTH } from './passages';
+
+const MIN_SUPPORTED_TERM_SHARE = 0.5;
+const NEGATION_PATTERN = /^(?:not|no|never|none|nobody|nothing|neither|nor|without)$/;
+
+/** True when every name in `sentence` is a word of one of `articles`. */
+export function hasOnlyKnownNames({ tokens }: Sentence, articles: ParsedArticle[]): boolean {
+  return tokens.every(({ text, term, partOfSpeech }, index) => {
+    if (!/^\p{Lu}/u.test(text)) return true;
+    // Any word can be capitalized at the start of a sentence, so an inflection or a synonym is enough there.
+    const isCommonWord = index === 0 && partOfSpeech !== 'PROPN';
+    if (isCommonWord && (term === null || articles.some((article) => article.sentenceIndexesByTerm.has(term))))
+      return true;
+    const word = text.toLowerCase();
+    return articles.some(({ sentences }) =>
+      sentences.some((sentence) => sentence.tokens.some((token) => token.text.toLowerCase() === word)),
+    );
+  });
+}
+
+export function hasOnlyKnownAmounts({ text }: Sentence, passages: Sentence[]): boolean {
+  const knownAmounts = passages.flatMap((passage) => findAmounts(passage.text));
+  return findAmounts(text).every(({ value, unit }) =>
+    knownAmounts.some((known) => known.value === value && known.unit === unit),
+  );
+}
+
+function hasOnlyKnownQuotations({ text }: Sentence, articles: ParsedArticle[]): boolean {
+  return findQuotations(text).every(({ start, end }) => {
+    const quotation = text.slice(start, end).replace(/[.,]$/, '');
+    return articles.some((article) => locateText(article, quotation).length > 0);
+  });
+}
+
+/** Returns the first term after each negation in `sentence`. */
+function listNegatedTerms({ tokens }: Sentence): string[] {
+  return tokens.flatMap(({ lemma }, index) =>
+    NEGATION_PATTERN.test(lemma) ? [tokens.slice(index + 1).find(({ term }) => term !== null)?.term ?? ''] : [],
+  );
+}
+
+function hasSamePolarity(sentence: Sentence, passages: Sentence[]): boolean {
+  const negatedTerms = passages.flatMap(listNegatedTerms);
+  if (listNegatedTerms(sentence).length > 0) return negatedTerms.length > 0;
+  return !negatedTerms.some((term) => sentence.terms.has(term));
+}
+
+export interface VerifiedClaim extends Claim {
+  /** The sentences that the draft cites; `origin` is the closest of them. */
+  citedSentences: ArticleSentence[];
+}
+
+/** Returns null unless the passages of `draft` exist and bear out its wording, names, numbers and quotations. */
+export function verifyClaim(draft: DraftClaim, story: ParsedStory): VerifiedClaim | null {
+  if (draft.text.length > MAX_PASSAGE_LENGTH) return null;
+  const sentence = parseClaim(draft.text);
+  const citedSentences = locatePassages(draft.passages, story)
+    .filter((cited) => computeTermShare(sentence, cited.terms) > 0)
+    .sort((first, second) => computeTermShare(sentence, second.terms) - computeTermShare(sentence, first.terms));
+  const [origin] = citedSentences;
+  if (!origin) return null;
+
+  const articles = [...new Set(citedSentences.map(({ article }) => article))];
+  const isSupported =
+    computeTermShare(sentence, new Set(citedSentences.flatMap(({ terms }) => [...terms]))) >=
+      MIN_SUPPORTED_TERM_SHARE &&
+    hasOnlyKnownNames(sentence, articles) &&
+    hasOnlyKnownAmounts(sentence, citedSentences) &&
+    hasOnlyKnownQuotations(sentence, articles) &&
+    hasSamePolarity(sentence, citedSentences);
+  return isSupported ? { sentence, origin, citedSentences } : null;
+}
