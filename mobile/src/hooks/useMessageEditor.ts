@@ -1,7 +1,7 @@
 import { type Campaign, type Message, type MessageErrors, validateMessage } from '@elsesaid/domain';
 import { useState } from 'react';
 import { saveDraft } from '../store/activityStore';
-import { showToast } from '../store/toastStore';
+import { dismissToast, showToast } from '../store/toastStore';
 
 const NO_ERRORS: MessageErrors = { subject: null, body: null };
 
@@ -25,7 +25,11 @@ export function useMessageEditor(campaign: Campaign, draft: Message | null) {
     hasSaveFailed,
     isEdited: message.subject !== template.subject || message.body !== template.body,
     visibleErrors: areErrorsVisible ? errors : NO_ERRORS,
-    editMessage: (changes: Partial<Message>) => storeMessage({ ...message, ...changes }),
+    editMessage(changes: Partial<Message>) {
+      // The Undo of an earlier reset would overwrite this edit.
+      dismissToast();
+      storeMessage({ ...message, ...changes });
+    },
     resetMessage() {
       storeMessage(template);
       setAreErrorsVisible(false);

@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { CampaignButtons, CampaignClosedButton } from '../components/campaigns/CampaignButtons';
 import { CampaignDetails } from '../components/campaigns/CampaignDetails';
 import { MissingCampaignScreen } from '../components/campaigns/MissingCampaignScreen';
-import { StaleDataBanner } from '../components/campaigns/StaleDataBanner';
 import { Header } from '../components/ui/Header';
 import { IconButton } from '../components/ui/IconButton';
 import { RefreshControl } from '../components/ui/RefreshControl';
 import { Screen, ScreenScrollView } from '../components/ui/Screen';
+import { StaleDataBanner } from '../components/ui/StaleDataBanner';
 import { getCampaignQuery } from '../hooks/campaignQueries';
 import { shareCampaign } from '../hooks/handOffMessage';
 import { useActivityEntry } from '../hooks/useActivityEntries';
@@ -32,7 +32,7 @@ export function CampaignScreen({ route }: ScreenProps<'Campaign'>) {
         actions={<IconButton icon="share-outline" label="Share campaign" onPress={() => shareCampaign(campaign)} />}
       />
       <ScreenScrollView refreshControl={<RefreshControl onRefresh={query.refetch} />}>
-        <StaleDataBanner query={query} />
+        <StaleDataBanner error={query.error} updatedAt={query.dataUpdatedAt} />
         <CampaignDetails campaign={campaign} entry={entry} now={now} />
       </ScreenScrollView>
     </Screen>

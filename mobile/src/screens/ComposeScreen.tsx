@@ -26,5 +26,5 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>) {
   const campaign = query.data;
   if (!campaign) return <MissingCampaignScreen query={query} />;
   if (isSent || !isCampaignOpen(campaign, now)) return <ReadOnlyMessage campaign={campaign} entry={entry} />;
-  return <MessageEditor campaign={campaign} draft={entry?.message ?? null} />;
+  return <MessageEditor campaign={campaign} entry={entry} />;
 }

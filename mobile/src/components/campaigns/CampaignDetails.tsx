@@ -75,7 +75,6 @@ export function CampaignDetails({ campaign, entry, now }: CampaignDetailsProps) 
             </Fragment>
           ))}
         </Card>
-        {campaign.storyId && <CampaignStoryLink storyId={campaign.storyId} />}
       </Section>
       <Section title={isOpen ? 'What to do' : 'What readers were asked to do'}>
         <Card className="gap-3 p-4">
@@ -84,6 +83,7 @@ export function CampaignDetails({ campaign, entry, now }: CampaignDetailsProps) 
           ))}
         </Card>
       </Section>
+      {campaign.storyId && <CampaignStoryLink storyId={campaign.storyId} />}
     </>
   );
 }

@@ -36,7 +36,9 @@ export function ManualSend({ campaign, message, reason, onBack }: ManualSendProp
       <Header title="Send another way" onBack={onBack} />
       <ScreenScrollView>
         {warning && <Banner icon="mail-outline" message={warning} />}
-        <Text variant="detail">Share the message with any mail app, or touch and hold each part to copy it.</Text>
+        <Text variant="detail">
+          Touch and hold the address to copy it. Then share the message with any mail app, or copy it too.
+        </Text>
         <SelectableMessage recipient={campaign.recipient} message={message} />
       </ScreenScrollView>
     </Screen>

@@ -1,10 +1,11 @@
-import { type Campaign, isCampaignOpen, type Message } from '@elsesaid/domain';
+import { type Campaign, isCampaignOpen } from '@elsesaid/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { openMailApp, openOfficialForm, shareMessage } from '../../hooks/handOffMessage';
 import { useMessageEditor } from '../../hooks/useMessageEditor';
 import { discardDraft, saveDraft } from '../../store/activityStore';
+import type { ActivityEntry } from '../../store/mergeActivity';
 import { showToast } from '../../store/toastStore';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
@@ -14,7 +15,8 @@ import { TextButton } from '../ui/TextButton';
 import { ManualSend, type ManualSendReason } from './ManualSend';
 import { MessageFields } from './MessageFields';
 
-export function MessageEditor({ campaign, draft }: { campaign: Campaign; draft: Message | null }) {
+export function MessageEditor({ campaign, entry }: { campaign: Campaign; entry: ActivityEntry | null }) {
+  const draft = entry?.message ?? null;
   const navigation = useNavigation();
   const editor = useMessageEditor(campaign, draft);
   const [manualSendReason, setManualSendReason] = useState<ManualSendReason | null>(null);
@@ -78,7 +80,11 @@ export function MessageEditor({ campaign, draft }: { campaign: Campaign; draft: 
     >
       <Header
         title="Your message"
-        actions={draft && <IconButton icon="trash-outline" label="Discard draft" onPress={discardMessage} />}
+        actions={
+          entry?.status === 'drafted' && (
+            <IconButton icon="trash-outline" label="Discard draft" onPress={discardMessage} />
+          )
+        }
       />
       <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerClassName="grow px-5">
         <MessageFields campaign={campaign} editor={editor} hasDraft={draft !== null} />

@@ -1,5 +1,6 @@
 import { type Campaign, countCharacters, findUnfilledPlaceholders, MAX_BODY_LENGTH } from '@elsesaid/domain';
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { type TextInput, View } from 'react-native';
 import type { useMessageEditor } from '../../hooks/useMessageEditor';
 import { Banner } from '../ui/Banner';
 import { Span, Text } from '../ui/Text';
@@ -14,6 +15,7 @@ interface MessageFieldsProps {
 /** The body takes the height that the keyboard leaves, and scrolls by itself, which keeps the caret in view. */
 export function MessageFields({ campaign, editor, hasDraft }: MessageFieldsProps) {
   const { message, visibleErrors, hasSaveFailed, editMessage } = editor;
+  const bodyInputRef = useRef<TextInput>(null);
   const lengthText = [countCharacters(message.body), MAX_BODY_LENGTH]
     .map((count) => count.toLocaleString('en-GB'))
     .join(' / ');
@@ -24,7 +26,7 @@ export function MessageFields({ campaign, editor, hasDraft }: MessageFieldsProps
       <Text variant="caption">
         {campaign.method === 'email'
           ? `To ${campaign.recipient}`
-          : `For the form of ${campaign.target}. Copy your text, then paste it there.`}
+          : 'Copy your text, then paste it into the official form.'}
       </Text>
       {hasSaveFailed && (
         <Banner
@@ -38,8 +40,12 @@ export function MessageFields({ campaign, editor, hasDraft }: MessageFieldsProps
         value={message.subject}
         error={visibleErrors.subject}
         onChangeText={(subject) => editMessage({ subject })}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => bodyInputRef.current?.focus()}
       />
       <TextField
+        ref={bodyInputRef}
         label="Message"
         multiline
         hint={hasDraft && !hasSaveFailed ? `Draft saved · ${lengthText}` : lengthText}

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RefreshControl } from '../ui/RefreshControl';
 import { SkeletonCards } from '../ui/Skeleton';
 import { Spinner } from '../ui/Spinner';
+import { StaleDataBanner } from '../ui/StaleDataBanner';
 import { ErrorPanel } from '../ui/StatePanel';
-import { StaleDataBanner } from './StaleDataBanner';
 
 const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 24 };
 // FlashList would otherwise hold the first card in position and leave a newer one above the viewport.
@@ -36,8 +37,10 @@ const CardSeparator = () => <View className="h-3" />;
 
 /** A list of cards with its loading, empty, offline and error states. */
 export function QueryList<Item>({ query, items, contentName, emptyPanel, getKey, renderCard }: QueryListProps<Item>) {
-  function renderEmptyContent() {
-    if (query.data !== undefined) return emptyPanel;
+  // It follows the cards, because `items` may hold the device's own entries before the query has loaded.
+  function renderFooter() {
+    if (query.isFetchingNextPage) return <Spinner />;
+    if (query.data !== undefined) return items.length === 0 ? emptyPanel : null;
     if (query.isFetching || !query.error) return <SkeletonCards label={`Loading ${contentName}`} />;
     return <ErrorPanel title={`Couldn’t load ${contentName}`} error={query.error} onRetry={query.refetch} />;
   }
@@ -51,10 +54,11 @@ export function QueryList<Item>({ query, items, contentName, emptyPanel, getKey,
       maintainVisibleContentPosition={CONTENT_POSITION}
       ItemSeparatorComponent={CardSeparator}
       ListHeaderComponent={
-        query.data !== undefined || items.length > 0 ? <StaleDataBanner query={query} className="pb-3" /> : null
+        query.data !== undefined ? (
+          <StaleDataBanner error={query.error} updatedAt={query.dataUpdatedAt} className="pb-3" />
+        ) : null
       }
-      ListEmptyComponent={renderEmptyContent()}
-      ListFooterComponent={<View className="pt-4">{query.isFetchingNextPage && <Spinner />}</View>}
+      ListFooterComponent={<View className={clsx(items.length > 0 && 'pt-3')}>{renderFooter()}</View>}
       refreshControl={<RefreshControl onRefresh={query.refetch} />}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();

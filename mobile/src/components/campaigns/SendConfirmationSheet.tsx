@@ -33,12 +33,12 @@ export function SendConfirmationSheet() {
       }
     >
       <IconDisc icon="paper-plane-outline" size={56} />
-      <Text variant="title" role="heading">
-        {QUESTION}
-      </Text>
-      <Text variant="label" color="secondary">
-        {handoff.campaignTitle}
-      </Text>
+      <View className="gap-1">
+        <Text variant="title" role="heading">
+          {QUESTION}
+        </Text>
+        <Text variant="caption">{handoff.campaignTitle}</Text>
+      </View>
       <Text>
         We can’t see {handoff.method === 'email' ? 'your mail' : 'the form'}, so tell us and we’ll count you in.
       </Text>
