@@ -53,7 +53,7 @@ describe('Saved', () => {
     await screen.findByText((await findTopStory()).headline);
     await setAirplaneMode(true);
     const story = await saveTopStory();
-    await launchApp();
+    await launchApp({ launchUrl: 'elsesaid://saved' });
     await screen.findByLabelText(`Remove from Saved: ${story.headline}`);
     await setAirplaneMode(false);
     await waitFor(async () => expect(await listSavedStories(login)).toMatchObject([{ storyId: story.id }]));
@@ -68,6 +68,28 @@ describe('Saved', () => {
     await setAirplaneMode(true);
     await press(/, Saved 1 Jan 1970$/);
     expect(await screen.findByText('Summary')).toBeOnTheScreen();
+  });
+
+  it('rolls back a save that the rules refuse at the limit', async () => {
+    const login = await createLogin();
+    await writeDocuments({ [`users/${login.userId}/counters/savedStories`]: { count: 500, lastChangedId: 'other' } });
+    await launchApp({ login });
+    const story = await saveTopStory();
+    await screen.findByText(/^Limit reached/);
+    expect(screen.getByLabelText(`Save story: ${story.headline}`)).toBeOnTheScreen();
+  });
+
+  it('counts a story once when two devices save it', async () => {
+    const { login } = await launchSignedIn();
+    const story = await findTopStory();
+    await screen.findByText(story.headline);
+    await setAirplaneMode(true);
+    await saveTopStory();
+    await storeSave(login, story);
+    await setAirplaneMode(false);
+    await press('Saved');
+    await screen.findByText('Saved 1 Jan 1970');
+    expect(await readDocument(`users/${login.userId}/counters/savedStories`)).toMatchObject({ count: 1 });
   });
 
   it('restores a removed story on Undo', async () => {

@@ -112,6 +112,8 @@ async function captureAccount({ page, capture }) {
 async function captureNewReader({ page, capture }) {
   await page.evaluate(() => (globalThis.elsesaidServices.push.state.permission = 'denied'));
   await press(page, 'Topics');
+  await page.getByRole('switch').first().waitFor();
+  await capture('topics');
   await press(page, 'Following 0 of 50', 'tab');
   await capture('topics-empty');
   await press(page, 'Back');

@@ -37,6 +37,7 @@ export async function sendLibraryChange(userId: string, change: LibraryChange): 
     await awaitRequest(batch.commit());
     return 'applied';
   } catch (error) {
+    if (hasErrorCode(error, 'invalid-argument')) return 'refused';
     if (!hasErrorCode(error, 'permission-denied')) throw error;
   }
 

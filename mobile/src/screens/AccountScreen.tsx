@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { AlertsRow } from '../components/account/AlertsRow';
 import { AppearanceRow } from '../components/account/AppearanceRow';
 import { openSubscriptionSettings } from '../components/account/openSubscriptionSettings';
@@ -7,6 +8,7 @@ import { SignOutRow } from '../components/account/SignOutRow';
 import { Header } from '../components/ui/Header';
 import { RowGroup } from '../components/ui/RowGroup';
 import { Screen, ScreenScrollView } from '../components/ui/Screen';
+import { TextButton } from '../components/ui/TextButton';
 import { useCurrentUser, useHasProAccess } from '../hooks/useCurrentUser';
 import type { ScreenProps } from '../navigation/routes';
 import { getSiteUrl, openLink } from '../platform/openLink';
@@ -37,8 +39,6 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
             onPress={() => navigation.navigate('Outlets')}
           />
           <SettingsRow icon="chatbubble-outline" label="Contact" {...getPageProps('/contact')} />
-          <SettingsRow icon="shield-checkmark-outline" label="Privacy" {...getPageProps('/privacy')} />
-          <SettingsRow icon="document-text-outline" label="Terms" {...getPageProps('/terms')} />
         </RowGroup>
         <RowGroup>
           <SignOutRow />
@@ -50,6 +50,10 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </RowGroup>
+        <View className="flex-row flex-wrap justify-center gap-x-6">
+          <TextButton label="Privacy" {...getPageProps('/privacy')} />
+          <TextButton label="Terms" {...getPageProps('/terms')} />
+        </View>
       </ScreenScrollView>
     </Screen>
   );

@@ -5,7 +5,6 @@ import { LossList } from '../components/account/LossList';
 import { openSubscriptionSettings } from '../components/account/openSubscriptionSettings';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
-import { ErrorText } from '../components/ui/ErrorText';
 import { Header } from '../components/ui/Header';
 import { IconDisc } from '../components/ui/IconDisc';
 import { Screen, ScreenScrollView } from '../components/ui/Screen';
@@ -26,9 +25,20 @@ export function DeleteAccountScreen() {
   const isConfirmed = accountDeletionInputSchema.safeParse({ confirmation }).success;
   return (
     <Screen
+      // The field is in the footer, so that the keyboard never covers it.
       footer={
         <>
-          {errorMessage && <ErrorText message={errorMessage} />}
+          <TextField
+            label={`Type ${DELETION_CONFIRMATION} to confirm`}
+            value={confirmation}
+            onChangeText={setConfirmation}
+            error={errorMessage}
+            editable={!isDeleting}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            autoComplete="off"
+            returnKeyType="done"
+          />
           <Button
             label="Delete my account"
             variant="danger"
@@ -62,18 +72,6 @@ export function DeleteAccountScreen() {
             />
           </View>
         </Card>
-        <View className="mt-2">
-          <TextField
-            label={`Type ${DELETION_CONFIRMATION} to confirm`}
-            value={confirmation}
-            onChangeText={setConfirmation}
-            editable={!isDeleting}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            autoComplete="off"
-            returnKeyType="done"
-          />
-        </View>
       </ScreenScrollView>
     </Screen>
   );

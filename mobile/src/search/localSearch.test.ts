@@ -2,8 +2,14 @@ import { splitSearchWords } from '@elsesaid/domain';
 import { filterStories, groupMatchingTopics } from './localSearch';
 
 const TOPICS = [
-  { id: 'ai', name: 'Artificial intelligence', category: 'technology', aliases: ['AI', 'chatbot'] },
-  { id: 'turkiye', name: 'Türkiye', category: 'world', aliases: [] },
+  {
+    id: 'ai',
+    name: 'Artificial intelligence',
+    category: 'technology',
+    aliases: ['AI', 'chatbot'],
+    recentStoryCount: 1,
+  },
+  { id: 'turkiye', name: 'Türkiye', category: 'world', aliases: [], recentStoryCount: 0 },
 ];
 const STORIES = [
   {

@@ -1,19 +1,24 @@
 import { CATEGORIES, type Category, splitSearchWords, type Story, type Topic } from '@elsesaid/domain';
 
+export interface TopicGroup {
+  category: Category;
+  topics: Topic[];
+}
+
 /** True when each of `queryWords` starts a word of `texts`, ignoring case and accents. */
 function matchesWords(queryWords: string[], texts: string[]): boolean {
   const words = splitSearchWords(texts.join(' '));
   return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
 }
 
-/** Searches names, aliases and categories, and returns the categories that have a match, each sorted by name. */
-export function groupMatchingTopics(topics: Topic[], query: string): { category: Category; topics: Topic[] }[] {
+/** Searches names, aliases and categories, and returns the categories that have a match, busiest topic first. */
+export function groupMatchingTopics(topics: Topic[], query: string): TopicGroup[] {
   const queryWords = splitSearchWords(query);
   const matches = topics
     .filter(({ name, aliases, category }) =>
       [name, category, ...aliases].some((text) => matchesWords(queryWords, [text])),
     )
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => second.recentStoryCount - first.recentStoryCount || first.name.localeCompare(second.name));
   return CATEGORIES.map((category) => ({
     category,
     topics: matches.filter((topic) => topic.category === category),

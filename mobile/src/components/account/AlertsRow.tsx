@@ -32,7 +32,7 @@ export function AlertsRow() {
           <Switch
             value={isEnabled}
             thumbColor={colors['on-primary']}
-            trackColor={{ false: colors.outline, true: colors.primary }}
+            trackColor={{ false: colors.outline, true: colors.success }}
           />
         </View>
       }

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useSignOut } from '../../hooks/useSignOut';
 import { Button } from '../ui/Button';
 import { IconDisc } from '../ui/IconDisc';
@@ -34,7 +35,9 @@ export function SignOutRow() {
           Sign out and discard?
         </Text>
         <Text>Signing out removes what is only on this phone:</Text>
-        <LossList losses={losses} />
+        <View className="mb-2">
+          <LossList losses={losses} />
+        </View>
       </Sheet>
     </>
   );

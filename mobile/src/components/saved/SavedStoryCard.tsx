@@ -53,7 +53,8 @@ export const SavedStoryCard = memo(function SavedStoryCard({ savedStory, savedDa
       overshootRight={false}
       onSwipeableOpen={remove}
     >
-      <View className="mx-5">
+      {/* The background hides the removal panel behind the card, which is translucent while pressed. */}
+      <View className="mx-5 rounded-3xl bg-page">
         <Touchable
           aria-label={[headline, sourcesLabel, `Saved ${savedDate}`, readStatus?.label].filter(Boolean).join(', ')}
           onPress={() => navigation.navigate('Story', { storyId })}

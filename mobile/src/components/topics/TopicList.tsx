@@ -1,9 +1,9 @@
 import { CATEGORY_LABELS, type Topic } from '@elsesaid/domain';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
-import { groupMatchingTopics } from '../../search/localSearch';
+import { groupMatchingTopics, type TopicGroup } from '../../search/localSearch';
 import { RefreshControl } from '../ui/RefreshControl';
 import { RowGroup } from '../ui/RowGroup';
 import { TopicRow } from './TopicRow';
@@ -17,8 +17,14 @@ interface TopicListProps {
 
 export function TopicList({ topics, query, emptyPanel, onRefresh }: TopicListProps) {
   const now = useNow();
+  const listRef = useRef<FlashListRef<TopicGroup>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
   return (
     <FlashList
+      ref={listRef}
       data={groupMatchingTopics(topics, query)}
       keyExtractor={(group) => group.category}
       renderItem={({ item: group }) => (
