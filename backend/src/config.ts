@@ -4,7 +4,13 @@ import { z } from 'zod';
 const MIN_SECRET_LENGTH = 32;
 
 /** Secret Manager entries that the deployed functions receive as environment variables. */
-export const SECRET_NAMES = ['SIGN_IN_CODE_SECRET', 'SMTP_URL', 'APP_STORE_PRIVATE_KEY', 'APNS_PRIVATE_KEY'];
+export const SECRET_NAMES = [
+  'SIGN_IN_CODE_SECRET',
+  'SMTP_URL',
+  'APP_STORE_PRIVATE_KEY',
+  'APNS_PRIVATE_KEY',
+  'LANGUAGE_MODEL_API_KEY',
+];
 
 export type Environment = Record<string, string | undefined>;
 

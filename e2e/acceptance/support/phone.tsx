@@ -3,6 +3,7 @@ import { act, configure, render, screen } from '@testing-library/react-native';
 import * as WebBrowser from 'expo-web-browser';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence, signInWithCustomToken } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore/lite';
 import { createDevServices } from '../../../dev/app/createDevServices';
 import { createFakeDevice } from '../../../dev/app/createFakeDevice';
 import { App } from '../../../mobile/src/App';
@@ -11,6 +12,8 @@ import { address, createLogin, fetchOnline } from '../../support/testStack';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 configure({ asyncUtilTimeout: 30_000 });
+// Firestore logs each request that airplane mode or a rule refuses.
+setLogLevel('silent');
 
 const fetchOffline = () => Promise.reject(new TypeError('Network request failed'));
 
