@@ -48,6 +48,8 @@ export default defineConfig(
   restrictImports(['mobile/src/api/**/*.ts'], forbidLayers('hooks', 'components', 'screens')),
   restrictImports(['mobile/src/{hooks,store}/**/*.{ts,tsx}'], FIREBASE_IMPORT, forbidLayers('components', 'screens')),
   restrictImports(['mobile/src/{screens,components}/**/*.{ts,tsx}'], FIREBASE_IMPORT, forbidLayers('api')),
+  restrictImports(['admin/src/{pages,components}/**/*.{ts,tsx}'], forbidLayers('api')),
+  restrictImports(['admin/src/{api,hooks}/**/*.{ts,tsx}'], forbidLayers('components', 'pages')),
   restrictImports(['backend/src/services/**/*.ts'], forbidLayers('routes', 'jobs')),
   restrictImports(
     ['backend/src/pipeline/**/*.ts'],

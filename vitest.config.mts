@@ -15,7 +15,14 @@ export default defineConfig({
           testTimeout: 20_000,
         },
       },
-      { test: { name: 'integration', include: ['{backend,dev,e2e}/**/*.integration.test.ts'], ...emulatorTimeouts } },
+      {
+        test: {
+          name: 'integration',
+          setupFiles: ['backend/test/indexes/requireIndexes.ts'],
+          include: ['{backend,dev,e2e}/**/*.integration.test.ts'],
+          ...emulatorTimeouts,
+        },
+      },
       { test: { name: 'browser', include: ['e2e/browser/**/*.test.ts'], ...emulatorTimeouts } },
     ],
   },

@@ -29,6 +29,7 @@ const settingsEnvironmentSchema = z.object({
   SIGN_IN_CODE_SECRET: z.string().min(MIN_SECRET_LENGTH),
   FUNCTIONS_URL: httpUrlSchema,
   WEB_API_KEY: z.string().min(1),
+  IDENTITY_API_URL: httpUrlSchema.default('https://identitytoolkit.googleapis.com'),
   OPERATOR_NAME: z.string().min(1),
   OPERATOR_ADDRESS: z.string().min(1),
   OPERATOR_EMAIL: z.email(),
@@ -41,6 +42,7 @@ export function loadSettings(environment: Environment) {
     /** The address under which each HTTP function has its name as a path, without a trailing slash. */
     functionsUrl: variables.FUNCTIONS_URL.replace(/\/$/, ''),
     webApiKey: variables.WEB_API_KEY,
+    identityApiUrl: variables.IDENTITY_API_URL,
     operator: { name: variables.OPERATOR_NAME, address: variables.OPERATOR_ADDRESS, email: variables.OPERATOR_EMAIL },
   };
 }

@@ -28,6 +28,7 @@ export function createTestServices(overrides = {}) {
       signInCodeSecret: 'a-test-secret-of-more-than-32-characters',
       functionsUrl: 'https://functions.elsesaid.example',
       webApiKey: 'test-api-key',
+      identityApiUrl: `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com`,
       operator: { name: 'Test Operator Ltd', address: '1 Test Street', email: 'contact@elsesaid.example' },
     },
     taskQueue: { enqueue: async (name, payload, options) => void enqueuedTasks.push({ name, payload, options }) },

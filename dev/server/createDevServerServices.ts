@@ -16,6 +16,7 @@ import { createFakeAppStores } from './store/createFakeAppStores';
 export function createDevServerServices({
   projectId,
   portBase,
+  authUrl,
   functionsUrl,
   devServerUrl,
 }: StackAddress): ServerServices {
@@ -26,6 +27,7 @@ export function createDevServerServices({
       SIGN_IN_CODE_SECRET: 'a-development-secret-that-protects-nothing',
       FUNCTIONS_URL: functionsUrl,
       WEB_API_KEY: 'demo-api-key',
+      IDENTITY_API_URL: `${authUrl}/identitytoolkit.googleapis.com`,
       OPERATOR_NAME: 'Elsesaid Development Ltd',
       OPERATOR_ADDRESS: '1 Sample Quay, Port Aldern',
       OPERATOR_EMAIL: 'contact@elsesaid.example',

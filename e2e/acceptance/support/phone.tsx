@@ -9,11 +9,17 @@ import { createFakeDevice } from '../../../dev/app/createFakeDevice';
 import { App } from '../../../mobile/src/App';
 import { createDevice } from '../../../mobile/src/platform/device';
 import { address, createLogin, fetchOnline } from '../../support/testStack';
+import { checkRequestIndex } from './requireIndexes';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 configure({ asyncUtilTimeout: 30_000 });
 // Firestore logs each request that airplane mode or a rule refuses.
 setLogLevel('silent');
+
+function fetchWithIndexCheck(url, options) {
+  checkRequestIndex(url, options);
+  return fetchOnline(url, options);
+}
 
 const fetchOffline = () => Promise.reject(new TypeError('Network request failed'));
 
@@ -21,7 +27,7 @@ let runningApp = null;
 
 function createServices(launchUrl) {
   const device = createFakeDevice({ launchUrl });
-  device.setOnline(globalThis.fetch === fetchOnline);
+  device.setOnline(globalThis.fetch !== fetchOffline);
   // Links pass through the real adapter, so `calls.browserUrls` holds what reached the in-app browser.
   WebBrowser.openBrowserAsync.mockImplementation(device.openBrowser);
   return createDevServices({
@@ -63,12 +69,17 @@ export async function launchSignedIn(role = 'reader', options = {}) {
 
 /** Fails every request of the app and reports no connection; it lasts across launches. */
 export async function setAirplaneMode(isOn) {
-  globalThis.fetch = isOn ? fetchOffline : fetchOnline;
+  globalThis.fetch = isOn ? fetchOffline : fetchWithIndexCheck;
   await act(async () => runningApp?.services.device.setOnline(!isOn));
 }
 
+beforeEach(() => {
+  globalThis.fetch = fetchWithIndexCheck;
+  // The app runs on real timers and a real network here, so its updates rightly happen outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   await killApp();
-  globalThis.fetch = fetchOnline;
   await AsyncStorage.clear();
 });
