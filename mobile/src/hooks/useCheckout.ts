@@ -36,6 +36,8 @@ export function useCheckout() {
   return {
     status,
     isBusy: isPending && status !== 'slow',
+    /** True while the main action concerns a purchase that has already started. */
+    isPlanLocked: isPending || status === 'pending' || status === 'unconfirmed',
     purchase: (planId: PlanId) => mutate({ status: 'purchasing', run: () => purchasePlan(userId, planId) }),
     restore: () => mutate({ status: 'restoring', run: () => restorePurchases(userId) }),
     recheck: () => mutate({ status: 'checking', run: () => recheckPurchase(userId, outcome ?? 'unconfirmed') }),

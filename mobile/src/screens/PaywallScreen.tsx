@@ -49,7 +49,12 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
         <View className="py-1.5">
           <ProBenefits />
         </View>
-        <PlanList plansQuery={plansQuery} selectedId={plan?.id} isDisabled={checkout.isBusy} onSelect={setSelectedId} />
+        <PlanList
+          plansQuery={plansQuery}
+          selectedId={plan?.id}
+          isDisabled={checkout.isPlanLocked}
+          onSelect={setSelectedId}
+        />
         <CheckoutBanner status={checkout.status} />
         <CheckoutButton
           checkout={checkout}

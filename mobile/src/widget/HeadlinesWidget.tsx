@@ -1,4 +1,4 @@
-// The library calls these components as plain functions, so the React Compiler must not add hooks to them.
+// The library calls these components as plain functions, so they take the theme as a prop and must use no hook.
 'use no memo';
 
 import type { WidgetCache, WidgetItem } from '@elsesaid/domain';
@@ -7,6 +7,7 @@ import {
   FlexWidget,
   type HexColor,
   TextWidget,
+  type TextWidgetProps,
   type WidgetInfo,
   type WidgetRepresentation,
 } from 'react-native-android-widget';
@@ -18,7 +19,11 @@ import { computeWidgetLayout, type WidgetLayout } from './widgetLayout';
 
 /** `loading` and `unreachable` apply only before the first successful fetch. */
 type WidgetContent = WidgetCache | 'loading' | 'unreachable';
-type Colors = Record<keyof typeof palettes.light, HexColor>;
+type ColorName = keyof typeof palettes.light;
+
+interface Theme extends WidgetLayout {
+  colors: Record<ColorName, HexColor>;
+}
 
 const MESSAGES = {
   loading: { title: 'Loading headlines…', detail: 'Today’s top stories will appear here.' },
@@ -26,96 +31,99 @@ const MESSAGES = {
   empty: { title: 'No stories yet', detail: 'They appear here once two outlets cover them.' },
 };
 
-const BOLD = { fontFamily: FONT_FAMILIES.bold, fontWeight: '700' } as const;
-const MEDIUM = { fontFamily: FONT_FAMILIES.medium, fontWeight: '500' } as const;
+const FONTS = {
+  bold: { fontFamily: FONT_FAMILIES.bold, fontWeight: '700' },
+  medium: { fontFamily: FONT_FAMILIES.medium, fontWeight: '500' },
+} as const;
 
-function WidgetHeader({ updateLabel, colors }: { updateLabel: string | null; colors: Colors }) {
+// Android adds a child’s share of the free space to its own size, so equal shares need a size of 0.
+const FILL_HEIGHT = { width: 'match_parent', height: 0, flex: 1 } as const;
+const FILL_WIDTH = { width: 0, flex: 1 };
+
+interface LabelProps extends TextWidgetProps {
+  size: number;
+  color: ColorName;
+  weight?: keyof typeof FONTS;
+  theme: Theme;
+}
+
+function Label({ size, color, weight = 'bold', theme, style, ...props }: LabelProps) {
+  const textStyle = { ...FONTS[weight], fontSize: size * theme.fontScale, color: theme.colors[color], ...style };
+  return <TextWidget {...props} allowFontScaling={false} style={textStyle} />;
+}
+
+function WidgetHeader({ updateLabel, theme }: { updateLabel: string | null; theme: Theme }) {
   return (
     <FlexWidget
       clickAction="OPEN_APP"
       accessibilityLabel={updateLabel ? `Elsesaid, ${updateLabel}` : 'Elsesaid'}
       style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center' }}
     >
-      <TextWidget text="Else" style={{ ...BOLD, fontSize: 14, color: colors.heading }} />
-      <TextWidget text="said" style={{ ...BOLD, fontSize: 14, color: colors.link }} />
-      <FlexWidget style={{ width: 0, flex: 1, alignItems: 'flex-end' }}>
-        {updateLabel && (
-          <TextWidget text={updateLabel} maxLines={1} style={{ ...MEDIUM, fontSize: 11, color: colors.secondary }} />
-        )}
+      <Label text="Else" size={14} color="heading" theme={theme} />
+      <Label text="said" size={14} color="link" theme={theme} />
+      <FlexWidget style={{ ...FILL_WIDTH, alignItems: 'flex-end' }}>
+        {updateLabel && <Label text={updateLabel} size={11} color="secondary" weight="medium" theme={theme} />}
       </FlexWidget>
     </FlexWidget>
   );
 }
 
-function HeadlineRow({ item, layout, colors }: { item: WidgetItem; layout: WidgetLayout; colors: Colors }) {
+function HeadlineRow({ item, theme }: { item: WidgetItem; theme: Theme }) {
+  const { fontSize, lineCount, colors } = theme;
   const sourceLabel = formatCount(item.sourceCount, 'source');
+  const badgePadding = { paddingHorizontal: 9, paddingVertical: lineCount > 1 ? 4 : 2 };
   return (
     <FlexWidget
       clickAction="OPEN_URI"
       clickActionData={{ uri: `elsesaid://story/${item.storyId}` }}
       accessibilityLabel={`${item.headline}, ${sourceLabel}`}
-      style={{ width: 'match_parent', height: 0, flex: 1, flexDirection: 'row', alignItems: 'center' }}
+      style={{ ...FILL_HEIGHT, flexDirection: 'row', alignItems: 'center' }}
     >
-      <FlexWidget style={{ width: 0, flex: 1, marginRight: 8 }}>
-        <TextWidget
-          text={item.headline}
-          maxLines={layout.lineCount}
-          truncate="END"
-          style={{ ...BOLD, fontSize: layout.fontSize, color: colors.heading }}
-        />
+      <FlexWidget style={{ ...FILL_WIDTH, marginRight: 8 }}>
+        <Label text={item.headline} size={fontSize} color="heading" maxLines={lineCount} truncate="END" theme={theme} />
       </FlexWidget>
-      <TextWidget
+      <Label
         text={sourceLabel}
-        style={{
-          ...BOLD,
-          fontSize: 11,
-          color: colors.accent,
-          backgroundColor: colors['accent-tint'],
-          borderRadius: 12,
-          paddingHorizontal: 9,
-          paddingVertical: layout.lineCount > 1 ? 4 : 2,
-        }}
+        size={11}
+        color="accent"
+        theme={theme}
+        style={{ ...badgePadding, backgroundColor: colors['accent-tint'], borderRadius: 14 }}
       />
     </FlexWidget>
   );
 }
 
-function Message({ title, detail, colors }: { title: string; detail: string; colors: Colors }) {
+function Message({ title, detail, theme }: { title: string; detail: string; theme: Theme }) {
   return (
     <FlexWidget
       clickAction="OPEN_APP"
       accessibilityLabel={`${title}. ${detail}`}
-      style={{ width: 'match_parent', height: 0, flex: 1, alignItems: 'center', justifyContent: 'center' }}
+      style={{ ...FILL_HEIGHT, alignItems: 'center', justifyContent: 'center', paddingBottom: 8 }}
     >
-      <TextWidget text={title} style={{ ...BOLD, fontSize: 15, color: colors.heading, textAlign: 'center' }} />
-      <TextWidget
-        text={detail}
-        style={{ ...MEDIUM, fontSize: 12, color: colors.secondary, textAlign: 'center', marginTop: 4, marginBottom: 8 }}
-      />
+      <Label text={title} size={15} color="heading" theme={theme} style={{ textAlign: 'center', marginBottom: 4 }} />
+      <Label text={detail} size={12} color="secondary" weight="medium" theme={theme} style={{ textAlign: 'center' }} />
     </FlexWidget>
   );
 }
 
-function WidgetBody({ content, layout, colors }: { content: WidgetContent; layout: WidgetLayout; colors: Colors }) {
-  if (typeof content === 'string') return <Message {...MESSAGES[content]} colors={colors} />;
-  if (content.items.length === 0) return <Message {...MESSAGES.empty} colors={colors} />;
+function WidgetBody({ content, theme }: { content: WidgetContent; theme: Theme }) {
+  if (typeof content === 'string') return <Message {...MESSAGES[content]} theme={theme} />;
+  if (content.items.length === 0) return <Message {...MESSAGES.empty} theme={theme} />;
+  const emptyRowCount = theme.rowCount - content.items.length;
   return (
-    <FlexWidget style={{ width: 'match_parent', height: 0, flex: 1, flexGap: 1, flexGapColor: colors.border }}>
-      {content.items.slice(0, layout.rowCount).map((item) => (
-        <HeadlineRow key={item.storyId} item={item} layout={layout} colors={colors} />
+    <FlexWidget style={{ ...FILL_HEIGHT, flexGap: 1, flexGapColor: theme.colors.border }}>
+      {content.items.slice(0, theme.rowCount).map((item) => (
+        <HeadlineRow key={item.storyId} item={item} theme={theme} />
       ))}
+      {emptyRowCount > 0 && <FlexWidget style={{ ...FILL_HEIGHT, flex: emptyRowCount }} />}
     </FlexWidget>
   );
 }
 
-/** The Android widget, in both colour schemes. */
-export function renderHeadlinesWidget(
-  content: WidgetContent,
-  { height }: Pick<WidgetInfo, 'height'>,
-): WidgetRepresentation {
-  const layout = computeWidgetLayout(height, PixelRatio.getFontScale());
-  const updateLabel = typeof content === 'string' ? null : `Updated ${formatDayAndTime(content.updatedAt, Date.now())}`;
-  const renderWithColors = (colors: Colors) => (
+function HeadlinesWidget({ content, theme }: { content: WidgetContent; theme: Theme }) {
+  const { colors, paddingTop, paddingBottom } = theme;
+  const updateLabel = typeof content === 'string' ? null : formatUpdateLabel(content);
+  return (
     <FlexWidget
       style={{
         width: 'match_parent',
@@ -123,13 +131,25 @@ export function renderHeadlinesWidget(
         backgroundColor: colors.card,
         borderRadius: 24,
         paddingHorizontal: 16,
-        paddingTop: layout.paddingTop,
-        paddingBottom: layout.paddingBottom,
+        paddingTop,
+        paddingBottom,
       }}
     >
-      <WidgetHeader updateLabel={updateLabel} colors={colors} />
-      <WidgetBody content={content} layout={layout} colors={colors} />
+      <WidgetHeader updateLabel={updateLabel} theme={theme} />
+      <WidgetBody content={content} theme={theme} />
     </FlexWidget>
   );
-  return { light: renderWithColors(palettes.light as Colors), dark: renderWithColors(palettes.dark as Colors) };
+}
+
+function formatUpdateLabel({ updatedAt }: WidgetCache): string {
+  return `Updated ${formatDayAndTime(updatedAt, Date.now())}`;
+}
+
+/** The Android widget, in both colour schemes. */
+export function renderHeadlinesWidget(content: WidgetContent, { height }: WidgetInfo): WidgetRepresentation {
+  const layout = computeWidgetLayout(height, PixelRatio.getFontScale());
+  return {
+    light: <HeadlinesWidget content={content} theme={{ ...layout, colors: palettes.light as Theme['colors'] }} />,
+    dark: <HeadlinesWidget content={content} theme={{ ...layout, colors: palettes.dark as Theme['colors'] }} />,
+  };
 }

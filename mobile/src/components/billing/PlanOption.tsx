@@ -34,20 +34,23 @@ export function PlanOption({ plan, saving, isSelected, isDisabled, onPress }: Pl
         size={24}
         color={isSelected ? 'link' : 'outline'}
       />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text weight="bold" color="heading">
-            {name}
+      {/* A long price or large text moves the price to a line of its own, instead of breaking it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="shrink grow basis-28 gap-0.5">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text weight="bold" color="heading">
+              {name}
+            </Text>
+            {saving ? <Badge label={saving} tone="primary" /> : null}
+          </View>
+          <Text variant="caption" color={isSelected ? 'body' : 'secondary'}>
+            {billing}
           </Text>
-          {saving ? <Badge label={saving} tone="primary" /> : null}
         </View>
-        <Text variant="caption" color={isSelected ? 'body' : 'secondary'}>
-          {billing}
+        <Text variant="heading" className="shrink">
+          {plan.displayPrice}
         </Text>
       </View>
-      <Text variant="heading" className="max-w-[45%] text-right">
-        {plan.displayPrice}
-      </Text>
     </Touchable>
   );
 }
