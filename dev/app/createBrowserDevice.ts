@@ -1,4 +1,6 @@
+import { loadAsync } from 'expo-font';
 import { showToast } from '../../mobile/src/store/toastStore';
+import { FONT_FILES } from '../../mobile/src/theme/typography';
 import { createFakeDevice } from './createFakeDevice';
 
 /** The browser preview's device: `/story/ID` acts as the link `elsesaid://story/ID`, and links open in a tab. */
@@ -8,6 +10,9 @@ export function createBrowserDevice() {
   addEventListener('online', reportConnectivity);
   addEventListener('offline', reportConnectivity);
   reportConnectivity();
+
+  // A browser fetches each font on first use, which would fail offline; a phone has them all in the app.
+  void loadAsync(FONT_FILES).then(() => document.fonts.forEach((font) => void font.load()));
 
   function openTab(url: string) {
     // An automated browser reads `calls` instead, and must not visit other hosts.

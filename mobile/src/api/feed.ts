@@ -12,7 +12,8 @@ import {
 import { getDatabase, readDocuments } from './client';
 import { type FeedCursor, type FeedPage, mergeFeedResults } from './mergeFeedResults';
 
-const FEED_PAGE_SIZE = 10;
+/** A story takes about 3 KB in Firestore's JSON before compression, and a page must stay under 30 KB. */
+const FEED_PAGE_SIZE = 8;
 /** Firestore's limit for `array-contains-any`. */
 const MAX_TOPICS_PER_QUERY = 30;
 

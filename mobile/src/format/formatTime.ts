@@ -50,8 +50,10 @@ export function formatCountdown(durationMs: number): string {
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** For use inside a sentence: "at 09:05" on the day of `now`, otherwise "on 9 Jan at 09:05". */
+/** For use inside a sentence: "at 09:05" on the day of `now`, "yesterday at 09:05", or "on 8 Jan at 09:05". */
 export function formatMoment(time: number, now: number): string {
   const clockTime = `at ${formatClockTime(time)}`;
-  return isSameDay(time, now) ? clockTime : `on ${formatShortDate(time, now)} ${clockTime}`;
+  if (isSameDay(time, now)) return clockTime;
+  const yesterday = new Date(now).setDate(new Date(now).getDate() - 1);
+  return isSameDay(time, yesterday) ? `yesterday ${clockTime}` : `on ${formatShortDate(time, now)} ${clockTime}`;
 }

@@ -24,7 +24,8 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
           <Span color="link">inbox</Span>
         </Text>
         <Text variant="lead" className="mt-3">
-          Enter the six-digit code we sent to {route.params.email}.
+          {'Enter the six-digit code we sent to\n'}
+          <Span color="heading">{route.params.email}</Span>
         </Text>
         <View className="mt-8">
           <CodeInput code={form.code} onChange={form.changeCode} isInvalid={form.isCodeRejected} />

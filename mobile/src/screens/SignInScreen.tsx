@@ -1,4 +1,5 @@
 import { Image, ScrollView, View } from 'react-native';
+import { FramingIllustration } from '../components/signIn/FramingIllustration';
 import { Button } from '../components/ui/Button';
 import { ErrorText } from '../components/ui/ErrorText';
 import { Screen } from '../components/ui/Screen';
@@ -25,7 +26,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             Else<Span color="link">said</Span>
           </Text>
         </View>
-        <View className="max-h-12 min-h-6 grow" />
+        <View className="h-8" />
         <Text variant="hero" role="heading">
           {'Read what\nelse was '}
           <Span color="link">said</Span>
@@ -33,7 +34,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <Text variant="lead" className="mt-3">
           See how outlets report the same event, and what each one leaves out.
         </Text>
-        <View className="mt-8 gap-4">
+        <View className="mt-6 gap-3">
           <TextField
             label="E-mail address"
             placeholder="name@example.com"
@@ -54,7 +55,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             We’ll e-mail you a six-digit code. No password needed, whether you’re new or coming back.
           </Text>
         </View>
-        <View className="min-h-4 grow" />
+        <View className="grow justify-center py-5">
+          <FramingIllustration />
+        </View>
         <View className="flex-row flex-wrap justify-center gap-x-6">
           <TextButton role="link" label="Terms" onPress={() => openLink(getSiteUrl('/terms'))} />
           <TextButton role="link" label="Privacy" onPress={() => openLink(getSiteUrl('/privacy'))} />

@@ -32,7 +32,12 @@ export function ThemeView({ children }: Pick<ViewProps, 'children'>) {
   );
 }
 
+const SDBM_HASH_MULTIPLIER = 65_599;
+
 export function getOutletColor(outletId: string): string | undefined {
-  const hash = [...outletId].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) >>> 0, 0);
+  const hash = [...outletId].reduce(
+    (sum, character) => (sum * SDBM_HASH_MULTIPLIER + character.charCodeAt(0)) >>> 0,
+    0,
+  );
   return palettes.outlets[hash % palettes.outlets.length];
 }

@@ -11,6 +11,7 @@ import { AnalysisNotice } from '../story/AnalysisNotice';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { RefreshControl } from '../ui/RefreshControl';
+import { ScrollArea } from '../ui/Screen';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
 import { AnalysisNote } from './AnalysisNote';
@@ -43,7 +44,11 @@ export function CompareList({ comparison, initialSection }: CompareListProps) {
   const getOutlet = useMemo(() => createOutletDirectory(comparison), [comparison]);
   const items = useMemo(() => buildCompareItems(comparison, readOutletId), [comparison, readOutletId]);
   const listRef = useRef<FlashListRef<CompareItem>>(null);
-  const { section, scrollToSection, followScroll } = useSectionScroll(listRef, items, initialSection);
+  const { section, scrollToSection, followScroll, endSpace, measureEndSpace } = useSectionScroll(
+    listRef,
+    items,
+    initialSection,
+  );
 
   function renderContent(item: CompareItem) {
     switch (item.type) {
@@ -53,7 +58,7 @@ export function CompareList({ comparison, initialSection }: CompareListProps) {
         return <OutletFrameRow row={item.row} />;
       case 'missingContextHeading':
         return (
-          <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-2">
+          <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-2">
             <Text variant="heading" role="heading">
               Missing context
             </Text>
@@ -99,20 +104,26 @@ export function CompareList({ comparison, initialSection }: CompareListProps) {
           <AnalysisNotice sourceCount={comparison.headlines.length} />
         )}
       </View>
-      <FlashList
-        ref={listRef}
-        testID="compare-list"
-        data={items}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        renderItem={({ item }) => <View className="pb-3">{renderContent(item)}</View>}
-        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 12 }}
-        keyboardShouldPersistTaps="handled"
-        onLoad={() => initialSection !== 'outlets' && void scrollToSection(initialSection, false)}
-        onScroll={followScroll}
-        refreshControl={<RefreshControl onRefresh={refreshOpenStory} />}
-        ListFooterComponent={analysis && <AnalysisNote analysis={analysis} />}
-      />
+      <ScrollArea>
+        {(paddingBottom) => (
+          <FlashList
+            ref={listRef}
+            testID="compare-list"
+            data={items}
+            keyExtractor={(item) => item.key}
+            getItemType={(item) => item.type}
+            renderItem={({ item }) => <View className="pb-3">{renderContent(item)}</View>}
+            contentContainerStyle={{ paddingHorizontal: 20, paddingBottom }}
+            keyboardShouldPersistTaps="handled"
+            onLoad={() => initialSection !== 'outlets' && void scrollToSection(initialSection, false)}
+            onScroll={followScroll}
+            refreshControl={<RefreshControl onRefresh={refreshOpenStory} />}
+            onContentSizeChange={measureEndSpace}
+            ListFooterComponent={analysis && <AnalysisNote analysis={analysis} />}
+            ListFooterComponentStyle={{ minHeight: Math.max(0, endSpace - paddingBottom) }}
+          />
+        )}
+      </ScrollArea>
       {analysis && (
         <ReadOutletSheet
           analysis={analysis}

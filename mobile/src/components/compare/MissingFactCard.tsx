@@ -13,7 +13,7 @@ import { ProportionBar } from './ProportionBar';
 
 const GRID_COLUMN_COUNT = 6;
 const MAX_GRID_OUTLET_COUNT = 2 * GRID_COLUMN_COUNT;
-const MAX_NAMED_OUTLET_COUNT = 6;
+const MAX_NAMED_OUTLET_COUNT = 5;
 const UNREPORTED_MARK_OPACITY = 0.4;
 
 interface FactProps {
@@ -90,11 +90,9 @@ function describeOtherCoverage(fact: MissingFact): string {
 export function MissingFactCard({ onOpenEvidence, ...props }: FactProps & { onOpenEvidence: () => void }) {
   return (
     <Card testID="missing-fact" className="gap-2.5 px-4 pb-1 pt-4">
-      <Text variant="headline" style={{ fontSize: 16, lineHeight: 22 }}>
-        {props.fact.fact}
-      </Text>
+      <Text variant="headline">{props.fact.fact}</Text>
       <CoverageChart {...props} />
-      <View>
+      <View className="gap-0.5">
         <OutletNames {...props} status="omitted" />
         <OutletNames {...props} status="reported" />
         <View className="-mt-1 flex-row items-center gap-2">

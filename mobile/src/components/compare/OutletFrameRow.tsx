@@ -7,7 +7,7 @@ import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { OutletMark } from '../ui/OutletMark';
-import { Text } from '../ui/Text';
+import { Span, Text } from '../ui/Text';
 import { ExternalLink } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
 import { HeadlineEdits } from './HeadlineEdits';
@@ -34,13 +34,17 @@ export const OutletFrameRow = memo(function OutletFrameRow({ row }: { row: Outle
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <View className="shrink">
             <Text variant="label">{outlet.name}</Text>
-            <Text variant="caption">{formatDayAndTime(row.publishedAt, now)}</Text>
+            <Text variant="caption">
+              {frame?.isOpinion && (
+                <Span weight="bold" color="link">
+                  Opinion ·{' '}
+                </Span>
+              )}
+              {formatDayAndTime(row.publishedAt, now)}
+            </Text>
           </View>
-          <View className="shrink flex-row flex-wrap gap-1.5">
-            {frame?.isOpinion && <Badge label="Opinion" icon="chatbubble-outline" />}
-            {framing && <Badge label={FRAMING_LABELS[framing]} tone={framing} />}
-            {row.unlabelledReason && <Badge label={row.unlabelledReason} icon="time-outline" tone="neutral" />}
-          </View>
+          {framing && <Badge label={FRAMING_LABELS[framing]} tone={framing} />}
+          {row.unlabelledReason && <Badge label={row.unlabelledReason} icon="time-outline" tone="neutral" />}
         </View>
       </View>
       <Text variant="headline" accessibilityHint={describeHighlights(row)}>

@@ -18,6 +18,7 @@ export function useSectionScroll(
   initialSection: CompareSection,
 ) {
   const [section, setSection] = useState(initialSection);
+  const [endSpace, setEndSpace] = useState(0);
   const isMotionReduced = useReducedMotion();
   const ignoreScrollUntil = useRef(0);
 
@@ -40,5 +41,15 @@ export function useSectionScroll(
     setSection(currentItem?.section ?? 'outlets');
   }
 
-  return { section, scrollToSection, followScroll };
+  /** Finds the space after the last item that lets the Missing context heading scroll to the top. */
+  function measureEndSpace() {
+    const list = listRef.current;
+    const headingIndex = items.findIndex((item) => item.section === 'missingContext');
+    const headingLayout = headingIndex < 0 ? undefined : list?.getLayout(headingIndex);
+    if (!list || !headingLayout) return;
+    const heightFromHeading = list.getChildContainerDimensions().height - headingLayout.y;
+    setEndSpace(Math.round(list.getWindowSize().height - heightFromHeading));
+  }
+
+  return { section, scrollToSection, followScroll, endSpace, measureEndSpace };
 }

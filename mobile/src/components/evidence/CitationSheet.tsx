@@ -27,7 +27,12 @@ export function CitationSheet({ sentences, getOutlet, ...sheetProps }: CitationS
             />
             <View>
               {sentence.passages.map((passage) => (
-                <PassageItem key={passage.outletId} passage={passage} getOutlet={getOutlet} />
+                <PassageItem
+                  key={passage.outletId}
+                  passage={passage}
+                  getOutlet={getOutlet}
+                  note={passage.text === sentence.text ? 'Word for word' : undefined}
+                />
               ))}
               {unlistedCount > 0 && (
                 <Text variant="caption" className="pb-3">

@@ -25,6 +25,7 @@ interface SheetProps {
 
 function SheetPanel({ onClose, children, footer }: Pick<SheetProps, 'onClose' | 'children' | 'footer'>) {
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
   const offset = useSharedValue(SLIDE_DISTANCE);
   useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -36,27 +37,37 @@ function SheetPanel({ onClose, children, footer }: Pick<SheetProps, 'onClose' | 
     });
 
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={MIN_BOTTOM_PADDING - paddingBottom}
+      className="flex-1 bg-scrim"
+      onAccessibilityEscape={onClose}
+    >
       <Pressable
         role="button"
         aria-label="Close"
         onPress={onClose}
-        style={{ flexGrow: 1, minHeight: insets.top + SCRIM_MIN_HEIGHT, outlineWidth: 0 }}
+        style={{ flexGrow: 1, minHeight: insets.top + SCRIM_MIN_HEIGHT, outlineWidth: 0, outlineStyle: 'solid' }}
       />
       <Animated.View style={[{ flexShrink: 1 }, slideStyle]}>
-        <View
-          className="shrink rounded-t-[32px] bg-card"
-          style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
-        >
+        <View className="shrink rounded-t-[32px] bg-card">
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} className="h-8 items-center pt-2.5">
               <View className="h-[5px] w-9 rounded-full bg-border" />
             </View>
           </GestureDetector>
-          <ScrollView keyboardShouldPersistTaps="handled" className="grow-0" contentContainerClassName="gap-3 px-5">
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="grow-0"
+            contentContainerStyle={{ gap: 12, paddingHorizontal: 20, paddingBottom: footer ? 0 : paddingBottom }}
+          >
             {children}
           </ScrollView>
-          {footer ? <View className="gap-2 px-5 pt-3">{footer}</View> : null}
+          {footer ? (
+            <View className="gap-2 px-5 pt-3" style={{ paddingBottom }}>
+              {footer}
+            </View>
+          ) : null}
         </View>
       </Animated.View>
     </KeyboardAvoidingView>
