@@ -73,6 +73,7 @@ async function captureTopics({ page, capture }) {
 
 async function captureSearch({ page, capture, setOffline }) {
   await press(page, 'Search');
+  await waitForText(page, 'In the news today');
   await capture('search');
   await page.getByRole('searchbox').fill('north');
   await waitForText(page, /^\d+ stor(y|ies)$/);

@@ -1,5 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import { registerPushDevice, unregisterPushDevice } from '../api/account';
+import { fetchUser } from '../api/users';
 import { getServices } from '../platform/services';
 import { createSerialRunner } from '../store/createSerialRunner';
 import { useAlertChoiceStore, usePushRegistrationStore } from '../store/pushStores';
@@ -7,7 +8,6 @@ import { queryClient } from '../store/queryClient';
 import { useSessionStore } from '../store/sessionStore';
 import { getActiveUserId } from '../store/userStorage';
 import { saveUserSettings } from './saveUserSettings';
-import { getUserQuery } from './useCurrentUser';
 
 export const PUSH_PERMISSION_QUERY = queryOptions({
   queryKey: ['pushPermission'],
@@ -43,15 +43,13 @@ async function sendPendingChoice(userId: string): Promise<void> {
 async function registerDevice(userId: string): Promise<void> {
   const { push } = getServices();
   if ((await push.getPermission()) !== 'granted' || getActiveUserId() !== userId) return;
-  const userQuery = getUserQuery(userId);
-  const user = await queryClient.fetchQuery(userQuery);
+  // The cached user may predate a change of `notifyFollowed` or `pushToken`.
+  const user = await fetchUser(userId);
   const token = user.notifyFollowed ? await push.register() : null;
   if (token === null || getActiveUserId() !== userId) return;
 
   usePushRegistrationStore.setState({ registration: { userId, token } });
-  if (token === user.pushToken) return;
-  await registerPushDevice({ token, platform: push.platform });
-  await queryClient.invalidateQueries(userQuery);
+  if (token !== user.pushToken) await registerPushDevice({ token, platform: push.platform });
 }
 
 /** Makes the server's push state match this device. It never prompts and never rejects; the next call retries. */

@@ -5,7 +5,7 @@ import { StoryCard } from '../components/feed/StoryCard';
 import { SearchSuggestions } from '../components/search/SearchSuggestions';
 import { Banner } from '../components/ui/Banner';
 import { Header } from '../components/ui/Header';
-import { Screen } from '../components/ui/Screen';
+import { Screen, ScrollArea } from '../components/ui/Screen';
 import { SkeletonCards } from '../components/ui/Skeleton';
 import { ErrorPanel, StatePanel } from '../components/ui/StatePanel';
 import { Text } from '../components/ui/Text';
@@ -48,17 +48,21 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
         />
         {isOffline && <Banner icon="cloud-offline-outline" message="Offline, searching stories on this phone" />}
       </View>
-      <FlatList
-        data={results}
-        keyExtractor={({ id }) => id}
-        // A copy from the device has no fetch time, but it cannot predate its last update.
-        renderItem={({ item }) => <StoryCard story={item} fetchedAt={fetchedAt || item.updatedAt} />}
-        ListHeaderComponent={results?.length ? <Text variant="overline">{countLabel}</Text> : null}
-        ListEmptyComponent={renderEmptyPanel()}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerClassName="gap-3 px-5 pb-6 pt-1"
-      />
+      <ScrollArea>
+        {(paddingBottom) => (
+          <FlatList
+            data={results}
+            keyExtractor={({ id }) => id}
+            // A copy from the device has no fetch time, but it cannot predate its last update.
+            renderItem={({ item }) => <StoryCard story={item} fetchedAt={fetchedAt || item.updatedAt} />}
+            ListHeaderComponent={results?.length ? <Text variant="overline">{countLabel}</Text> : null}
+            ListEmptyComponent={renderEmptyPanel()}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={{ gap: 12, paddingHorizontal: 20, paddingTop: 4, paddingBottom }}
+          />
+        )}
+      </ScrollArea>
     </Screen>
   );
 }

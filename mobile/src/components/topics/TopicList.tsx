@@ -6,6 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { groupMatchingTopics, type TopicGroup } from '../../search/localSearch';
 import { RefreshControl } from '../ui/RefreshControl';
 import { RowGroup } from '../ui/RowGroup';
+import { ScrollArea } from '../ui/Screen';
 import { TopicRow } from './TopicRow';
 
 interface TopicListProps {
@@ -23,25 +24,29 @@ export function TopicList({ topics, query, emptyPanel, onRefresh }: TopicListPro
   }, [query]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={groupMatchingTopics(topics, query)}
-      keyExtractor={(group) => group.category}
-      renderItem={({ item: group }) => (
-        <View className="pb-3">
-          <RowGroup title={CATEGORY_LABELS[group.category]}>
-            {group.topics.map((topic) => (
-              <TopicRow key={topic.id} topic={topic} now={now} />
-            ))}
-          </RowGroup>
-        </View>
+    <ScrollArea>
+      {(paddingBottom) => (
+        <FlashList
+          ref={listRef}
+          data={groupMatchingTopics(topics, query)}
+          keyExtractor={(group) => group.category}
+          renderItem={({ item: group }) => (
+            <View className="pb-3">
+              <RowGroup title={CATEGORY_LABELS[group.category]}>
+                {group.topics.map((topic) => (
+                  <TopicRow key={topic.id} topic={topic} now={now} />
+                ))}
+              </RowGroup>
+            </View>
+          )}
+          ListEmptyComponent={emptyPanel}
+          refreshControl={<RefreshControl onRefresh={onRefresh} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ paddingHorizontal: 20, paddingBottom }}
+        />
       )}
-      ListEmptyComponent={emptyPanel}
-      refreshControl={<RefreshControl onRefresh={onRefresh} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 56 }}
-    />
+    </ScrollArea>
   );
 }
