@@ -42,3 +42,16 @@ export async function findStory(isMatch) {
   if (!story) throw new Error(`No listed story satisfies ${isMatch}`);
   return story;
 }
+
+/** Signs `login` in, and returns the token that the functions take as a bearer. */
+export async function createIdToken({ customToken }) {
+  const response = await fetchOnline(
+    `${address.authUrl}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo`,
+    {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ token: customToken, returnSecureToken: true }),
+    },
+  );
+  return (await response.json()).idToken;
+}
