@@ -1,16 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { CATEGORY_LABELS, MAX_CODE_FAILURE_COUNT } from '@elsesaid/domain';
+import { CATEGORY_LABELS, HOUR_MS } from '@elsesaid/domain';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { fetchFeedPage } from '../../mobile/src/api/feed';
 import { signOut } from '../../mobile/src/store/sessionStore';
 import { storeStoryCopy } from '../support/storyFixtures';
 import {
+  createLogin,
   createUniqueId,
   fetchOnline,
   findStory,
   listDocuments,
   readDocument,
   readSignInCode,
+  writeDocuments,
 } from '../support/testStack';
 import { launchApp, launchSignedIn, setAirplaneMode } from './support/phone';
 
@@ -47,12 +49,14 @@ describe('Sign-in', () => {
   it('shows the wait after the fifth invalid code', async () => {
     await launchApp();
     const invalidCode = (await requestCodeForNewUser()) === '000000' ? '111111' : '000000';
-    for (let failureCount = 0; failureCount < MAX_CODE_FAILURE_COUNT; failureCount++) {
+    for (const detail of ['4 tries left', '3 tries left', '2 tries left', '1 try left']) {
       await enterCode(invalidCode);
-      await screen.findByText('Code invalid');
+      await screen.findByText(detail);
     }
+    await enterCode(invalidCode);
 
     expect(await screen.findByText(/^Try again in (10:00|9:\d\d)$/)).toBeOnTheScreen();
+    expect(screen.getByText('Code invalid')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
   });
 
@@ -188,14 +192,15 @@ describe('Story', () => {
 
   it('removes cached analysis from the device once proExpiresAt has passed', async () => {
     const story = await findAnalysedStory();
-    const { login } = await launchOnStory('subscriber', story);
+    const launchUrl = `elsesaid://story/${story.id}`;
+    const login = await createLogin('reader');
+    await writeDocuments({ [`users/${login.userId}`]: { tier: 'pro', proExpiresAt: Date.now() + HOUR_MS } });
+    await launchApp({ login, launchUrl });
     await waitUntilCached(login, 'missingFacts');
-    const { proExpiresAt } = await readDocument(`users/${login.userId}`);
     await setAirplaneMode(true);
-    const clockOffsetMs = proExpiresAt - Date.now();
     const readClock = Date.now;
-    jest.spyOn(Date, 'now').mockImplementation(() => readClock() + clockOffsetMs);
-    await launchApp({ launchUrl: `elsesaid://story/${story.id}` });
+    jest.spyOn(Date, 'now').mockImplementation(() => readClock() + HOUR_MS);
+    await launchApp({ launchUrl });
 
     expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
     await waitFor(async () => expect(await readQueryCache(login)).not.toContain('missingFacts'));

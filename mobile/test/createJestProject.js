@@ -25,6 +25,12 @@ module.exports = function createJestProject(platform) {
     ...preset,
     rootDir: MOBILE_DIRECTORY,
     resolver: require.resolve('react-native-worklets/jest/resolver.js'),
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Metro takes this subpath's source; in its compiled build the worklets plugin misses callbacks.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        require.resolve('react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts'),
+    },
     transform: {
       ...preset.transform,
       '\\.[jt]sx?$': ['babel-jest', babelOptions],

@@ -17,7 +17,7 @@ const scrollToText = (page, text) =>
     .getByText(text, { exact: true })
     .last()
     .evaluate((element) => element.scrollIntoView({ block: 'start' }));
-const closeSheet = (page) => page.getByRole('button', { name: 'Close' }).click();
+const closeSheet = (page) => page.getByRole('button', { name: 'Close', exact: true }).click();
 const findLeakStory = () => findStory((story) => /Aldern/.test(story.headline) && story.sourceCount >= 5);
 
 async function openStory(page, story, expectedText) {
@@ -142,6 +142,9 @@ export const scenes = [
       await capture('compare-i-read-outlet');
       await pressTab(page, 'Figures');
       await capture('compare-figures');
+      await pressButton(page, /hospital:/i);
+      await capture('compare-figure-evidence');
+      await closeSheet(page);
       await setOffline(true);
       await pressTab(page, 'Outlets');
       await capture('compare-offline');

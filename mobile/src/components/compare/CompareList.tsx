@@ -44,7 +44,7 @@ export function CompareList({ comparison, initialSection }: CompareListProps) {
   const getOutlet = useMemo(() => createOutletDirectory(comparison), [comparison]);
   const items = useMemo(() => buildCompareItems(comparison, readOutletId), [comparison, readOutletId]);
   const listRef = useRef<FlashListRef<CompareItem>>(null);
-  const { section, scrollToSection, followScroll, endSpace, measureEndSpace } = useSectionScroll(
+  const { section, scrollToSection, followScroll, lastItemMinHeight, measureLastItem } = useSectionScroll(
     listRef,
     items,
     initialSection,
@@ -85,6 +85,8 @@ export function CompareList({ comparison, initialSection }: CompareListProps) {
         );
       case 'figure':
         return <FigureCard figure={item.figure} getOutlet={getOutlet} onPress={() => figureSheet.open(item.figure)} />;
+      case 'note':
+        return <AnalysisNote analysis={item.analysis} />;
       case 'noFindings':
         return (
           <Card accessible className="gap-1 p-4">
@@ -112,15 +114,19 @@ export function CompareList({ comparison, initialSection }: CompareListProps) {
             data={items}
             keyExtractor={(item) => item.key}
             getItemType={(item) => item.type}
-            renderItem={({ item }) => <View className="pb-3">{renderContent(item)}</View>}
-            contentContainerStyle={{ paddingHorizontal: 20, paddingBottom }}
+            renderItem={({ item }) => (
+              <View
+                style={item === items.at(-1) ? { paddingBottom, minHeight: lastItemMinHeight } : { paddingBottom: 12 }}
+              >
+                {renderContent(item)}
+              </View>
+            )}
+            contentContainerStyle={{ paddingHorizontal: 20 }}
             keyboardShouldPersistTaps="handled"
             onLoad={() => initialSection !== 'outlets' && void scrollToSection(initialSection, false)}
             onScroll={followScroll}
             refreshControl={<RefreshControl onRefresh={refreshOpenStory} />}
-            onContentSizeChange={measureEndSpace}
-            ListFooterComponent={analysis && <AnalysisNote analysis={analysis} />}
-            ListFooterComponentStyle={{ minHeight: Math.max(0, endSpace - paddingBottom) }}
+            onContentSizeChange={measureLastItem}
           />
         )}
       </ScrollArea>

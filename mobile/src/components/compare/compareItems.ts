@@ -10,6 +10,7 @@ export type CompareItem = { key: string; section: CompareSection } & (
   | { type: 'missingContextHeading' | 'figuresHeading' }
   | { type: 'fact'; fact: MissingFact }
   | { type: 'figure'; figure: FigureDifference }
+  | { type: 'note'; analysis: Analysis }
   | { type: 'noFindings'; title: string; message: string }
 );
 
@@ -74,5 +75,7 @@ export function buildCompareItems(comparison: Comparison, readOutletId: string |
     ...outletItems,
     ...buildMissingContextItems(comparison.analysis, readOutletId),
     ...buildFigureItems(comparison.analysis),
+    // An item, because FlashList does not count a footer's height when it scrolls to an index.
+    { key: 'note', section: 'figures', type: 'note', analysis: comparison.analysis },
   ];
 }

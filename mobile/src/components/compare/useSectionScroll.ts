@@ -18,9 +18,10 @@ export function useSectionScroll(
   initialSection: CompareSection,
 ) {
   const [section, setSection] = useState(initialSection);
-  const [endSpace, setEndSpace] = useState(0);
+  const [lastItemMinHeight, setLastItemMinHeight] = useState(0);
   const isMotionReduced = useReducedMotion();
   const ignoreScrollUntil = useRef(0);
+  const getItemOffset = (index: number) => listRef.current?.getLayout(index)?.y ?? 0;
 
   async function scrollToSection(target: CompareSection, isAnimated = !isMotionReduced) {
     const index = items.findIndex((item) => item.section === target);
@@ -37,19 +38,18 @@ export function useSectionScroll(
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - END_TOLERANCE;
     const readingLine = isAtEnd ? Infinity : contentOffset.y + layoutMeasurement.height * READING_LINE_RATIO;
-    const currentItem = items.findLast((_item, index) => (listRef.current?.getLayout(index)?.y ?? 0) <= readingLine);
+    const currentItem = items.findLast((_item, index) => getItemOffset(index) <= readingLine);
     setSection(currentItem?.section ?? 'outlets');
   }
 
-  /** Finds the space after the last item that lets the Missing context heading scroll to the top. */
-  function measureEndSpace() {
+  /** Finds the height that the last item needs for the Missing context heading to reach the top. */
+  function measureLastItem() {
     const list = listRef.current;
     const headingIndex = items.findIndex((item) => item.section === 'missingContext');
-    const headingLayout = headingIndex < 0 ? undefined : list?.getLayout(headingIndex);
-    if (!list || !headingLayout) return;
-    const heightFromHeading = list.getChildContainerDimensions().height - headingLayout.y;
-    setEndSpace(Math.round(list.getWindowSize().height - heightFromHeading));
+    if (!list || headingIndex < 0) return;
+    const distanceToLastItem = getItemOffset(items.length - 1) - getItemOffset(headingIndex);
+    setLastItemMinHeight(Math.max(0, Math.round(list.getWindowSize().height - distanceToLastItem)));
   }
 
-  return { section, scrollToSection, followScroll, endSpace, measureEndSpace };
+  return { section, scrollToSection, followScroll, lastItemMinHeight, measureLastItem };
 }

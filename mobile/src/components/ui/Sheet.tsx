@@ -10,7 +10,7 @@ const SLIDE_DISTANCE = 320;
 const SLIDE_TIMING = { duration: 250, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 80;
 const MIN_BOTTOM_PADDING = 16;
-const SCRIM_MIN_HEIGHT = 44;
+const SCRIM_MIN_HEIGHT = 60;
 
 interface SheetProps {
   isVisible: boolean;
