@@ -33,9 +33,9 @@ async function writeMessage(body, ...campaignArguments) {
   return context;
 }
 
-async function openMyActivity() {
+async function openActionSegment(name) {
   fireEvent.press(await screen.findByLabelText(/^Action/));
-  fireEvent.press(await screen.findByRole('tab', { name: 'My activity' }));
+  fireEvent.press(await screen.findByRole('tab', { name }));
 }
 
 it('check 7: shows a validation error for a 10-character body and opens nothing', async () => {
@@ -56,7 +56,7 @@ it('check 8: lists a confirmed message as sent and raises the participant count 
   expect(await screen.findByText('42 taking part')).toBeOnTheScreen();
 
   await pressButton('Back');
-  await openMyActivity();
+  await openActionSegment('My activity');
   expect(await screen.findByText(campaign.title)).toBeOnTheScreen();
   expect(screen.getByText('Sent')).toBeOnTheScreen();
 });
@@ -139,4 +139,25 @@ it('shows the outcome of a campaign on its story, to a free user too', async () 
   await storeCampaign({ storyId: story.id, state: 'closed', closesAt: Date.now(), outcome: 'corrected' });
   await launchSignedIn('reader', { launchUrl: `elsesaid://story/${story.id}` });
   expect(await screen.findByText('Northwire made a correction')).toBeOnTheScreen();
+});
+
+it('lists a campaign past its deadline under Closed', async () => {
+  const campaign = await storeCampaign({ closesAt: Date.now() });
+  await launchSignedIn();
+  await openActionSegment('Closed');
+  expect(await screen.findByText(campaign.title)).toBeOnTheScreen();
+});
+
+it("opens a response's source document from its campaign", async () => {
+  const { services } = await launchSignedIn('reader', { launchUrl: 'elsesaid://campaign/flood-photograph' });
+  fireEvent.press(await screen.findByRole('link', { name: 'Source document from Evening Courier' }));
+  expect(services.device.calls.browserUrls).toEqual(['https://eveningcourier.example/corrections/flood-photograph']);
+});
+
+it('lists the responses to every campaign', async () => {
+  await launchSignedIn();
+  await openActionSegment('Active');
+  await pressButton('Responses');
+  expect(await screen.findByText('Signal 24 standards desk')).toBeOnTheScreen();
+  expect(screen.getByText('Rejected')).toBeOnTheScreen();
 });

@@ -86,9 +86,8 @@ export const scenes = [
       await pressButton(page, /^Send$/);
       await capture('compose-errors');
       const viewport = page.viewportSize();
+      await bodyField.focus();
       await page.setViewportSize({ ...viewport, height: HEIGHT_ABOVE_KEYBOARD });
-      await page.getByRole('textbox', { name: 'Subject' }).fill('The Aldern leak');
-      await pressButton(page, /^Send$/);
       await capture('compose-keyboard');
       await page.setViewportSize(viewport);
 

@@ -18,7 +18,7 @@ export function ActionScreen({ navigation, route }: TabScreenProps<'Action'>) {
   return (
     <Screen>
       <TabHeader
-        subtitle="Hold the news to account"
+        subtitle="Hold news to account"
         title="Take"
         accent="action"
         actions={

@@ -1,7 +1,7 @@
 import { type Campaign, isCampaignOpen } from '@elsesaid/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, type ScrollView, View } from 'react-native';
 import { openMailApp, openOfficialForm, shareMessage } from '../../hooks/handOffMessage';
 import { useMessageEditor } from '../../hooks/useMessageEditor';
 import { discardDraft, saveDraft } from '../../store/activityStore';
@@ -86,8 +86,7 @@ export function MessageEditor({ campaign, entry }: { campaign: Campaign; entry: 
           )
         }
       />
-      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerClassName="grow px-5">
-        <MessageFields campaign={campaign} editor={editor} hasDraft={draft !== null} />
+      <MessageFields campaign={campaign} editor={editor} hasDraft={draft !== null} scrollViewRef={scrollViewRef}>
         <View className="flex-row flex-wrap justify-between gap-x-4">
           {isForm ? (
             <TextButton
@@ -103,7 +102,7 @@ export function MessageEditor({ campaign, entry }: { campaign: Campaign; entry: 
           )}
           {editor.isEdited && <TextButton label="Reset to template" onPress={editor.resetMessage} />}
         </View>
-      </ScrollView>
+      </MessageFields>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { type Campaign, countCharacters, findUnfilledPlaceholders, MAX_BODY_LENGTH } from '@elsesaid/domain';
-import { useRef } from 'react';
-import { type TextInput, View } from 'react-native';
+import { type ReactNode, type RefObject, useRef } from 'react';
+import { ScrollView, type TextInput, View } from 'react-native';
 import type { useMessageEditor } from '../../hooks/useMessageEditor';
 import { Banner } from '../ui/Banner';
 import { Span, Text } from '../ui/Text';
@@ -10,19 +10,33 @@ interface MessageFieldsProps {
   campaign: Campaign;
   editor: ReturnType<typeof useMessageEditor>;
   hasDraft: boolean;
+  scrollViewRef: RefObject<ScrollView | null>;
+  /** Shown below the fields. */
+  children: ReactNode;
 }
 
 /** The body takes the height that the keyboard leaves, and scrolls by itself, which keeps the caret in view. */
-export function MessageFields({ campaign, editor, hasDraft }: MessageFieldsProps) {
+export function MessageFields({ campaign, editor, hasDraft, scrollViewRef, children }: MessageFieldsProps) {
   const { message, visibleErrors, hasSaveFailed, editMessage } = editor;
   const bodyInputRef = useRef<TextInput>(null);
+  const bodyOffsetRef = useRef(0);
   const lengthText = [countCharacters(message.body), MAX_BODY_LENGTH]
     .map((count) => count.toLocaleString('en-GB'))
     .join(' / ');
   const placeholders = findUnfilledPlaceholders(message.body, campaign.bodyTemplate);
 
+  // The keyboard shrinks the scroll view, which on a small phone would leave the body below its edge.
+  function revealFocusedBody(): void {
+    if (bodyInputRef.current?.isFocused()) scrollViewRef.current?.scrollTo({ y: bodyOffsetRef.current });
+  }
+
   return (
-    <View className="grow gap-3">
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow gap-3 px-5"
+      onLayout={revealFocusedBody}
+    >
       <Text variant="caption">
         {campaign.method === 'email'
           ? `To ${campaign.recipient}`
@@ -44,22 +58,31 @@ export function MessageFields({ campaign, editor, hasDraft }: MessageFieldsProps
         submitBehavior="submit"
         onSubmitEditing={() => bodyInputRef.current?.focus()}
       />
-      <TextField
-        ref={bodyInputRef}
-        label="Message"
-        multiline
-        hint={hasDraft && !hasSaveFailed ? `Draft saved · ${lengthText}` : lengthText}
-        value={message.body}
-        error={visibleErrors.body}
-        onChangeText={(body) => editMessage({ body })}
-        containerClassName="grow"
-        className="h-28 grow"
-      />
-      {placeholders.length > 0 && !visibleErrors.body && (
-        <Text variant="caption" className="-mt-1">
-          Still to fill in: <Span weight="bold">{placeholders.join(', ')}</Span>
-        </Text>
-      )}
-    </View>
+      <View
+        className="grow"
+        onLayout={({ nativeEvent }) => {
+          bodyOffsetRef.current = nativeEvent.layout.y;
+        }}
+      >
+        <TextField
+          ref={bodyInputRef}
+          label="Message"
+          multiline
+          hint={hasDraft && !hasSaveFailed ? `Draft saved · ${lengthText}` : lengthText}
+          value={message.body}
+          error={visibleErrors.body}
+          onChangeText={(body) => editMessage({ body })}
+          onFocus={revealFocusedBody}
+          containerClassName="grow"
+          className="h-28 grow"
+        />
+        {placeholders.length > 0 && !visibleErrors.body && (
+          <Text variant="caption" className="mt-2">
+            Still to fill in: <Span weight="bold">{placeholders.join(', ')}</Span>
+          </Text>
+        )}
+        {children}
+      </View>
+    </ScrollView>
   );
 }
