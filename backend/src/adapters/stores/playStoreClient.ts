@@ -52,12 +52,12 @@ function convertPurchase(purchaseToken: string, body: unknown): StoreSubscriptio
   if (!currentItem) return null;
 
   const hasAccess = ACCESS_STATES.includes(subscriptionState);
-  const identifiers = purchase.externalAccountIdentifiers ?? outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
+  const previousAccountToken = outOfAppPurchaseContext?.expiredExternalAccountIdentifiers?.obfuscatedExternalAccountId;
   const previousToken = purchase.linkedPurchaseToken ?? outOfAppPurchaseContext?.expiredPurchaseToken ?? null;
   return {
     purchaseId: purchaseToken,
     productId: currentItem.productId,
-    accountToken: identifiers?.obfuscatedExternalAccountId ?? null,
+    accountToken: purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? previousAccountToken ?? null,
     accessExpiresAt: hasAccess ? (currentItem.expiryTime ?? null) : null,
     willRenew: lineItems.some((item) => item.autoRenewingPlan?.autoRenewEnabled),
     isPending: subscriptionState === PENDING_STATE,
