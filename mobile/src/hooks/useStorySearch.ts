@@ -1,4 +1,4 @@
-import { MINUTE_MS, splitSearchWords } from '@elsesaid/domain';
+import { splitSearchWords } from '@elsesaid/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { searchStories } from '../api/search';
@@ -9,7 +9,6 @@ import { useIsOffline } from './useIsOffline';
 import { useTopics } from './useTopics';
 
 const DEBOUNCE_DELAY_MS = 300;
-const RESULT_RETENTION_MS = 5 * MINUTE_MS;
 
 function useDebouncedText(text: string): string {
   const [debouncedText, setDebouncedText] = useState(text);
@@ -30,7 +29,7 @@ export function useStorySearch(query: string) {
     queryFn: () => searchStories(words),
     enabled: hasWords,
     placeholderData: keepPreviousData,
-    gcTime: RESULT_RETENTION_MS,
+    gcTime: 0,
     meta: { isPersisted: false },
   });
   const isOffline = useIsOffline(serverSearch.error);
