@@ -42,6 +42,8 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['{mobile,admin,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  // This rule concerns React Compiler, which the console does not use.
+  { files: ['admin/**'], rules: { 'react-hooks/incompatible-library': 'off' } },
   restrictImports(['{mobile,backend,admin,landing}/**/*.{ts,tsx}']),
   restrictImports(['domain/**/*.ts'], { regex: '^(?!zod$|\\./)', message: 'domain/ imports only zod.' }),
   restrictImports(['mobile/src/**/*.{ts,tsx}'], FIREBASE_IMPORT),
