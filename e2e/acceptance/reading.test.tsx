@@ -12,7 +12,6 @@ import {
   listDocuments,
   readDocument,
   readSignInCode,
-  writeDocuments,
 } from '../support/testStack';
 import { launchApp, launchSignedIn, setAirplaneMode } from './support/phone';
 
@@ -22,6 +21,11 @@ const pressButton = async (name) => fireEvent.press(await screen.findByRole('but
 const enterCode = async (code) => fireEvent.changeText(await screen.findByLabelText('Six-digit code'), code);
 const readQueryCache = async (login) => (await AsyncStorage.getItem(`user:${login.userId}:queries`)) ?? '';
 const waitUntilCached = (login, text) => waitFor(async () => expect(await readQueryCache(login)).toContain(text));
+
+function setDeviceClock(time) {
+  const offsetMs = time - new Date().getTime();
+  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offsetMs);
+}
 
 async function submitEmail(email) {
   fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);
@@ -193,13 +197,13 @@ describe('Story', () => {
   it('removes cached analysis from the device once proExpiresAt has passed', async () => {
     const story = await findAnalysedStory();
     const launchUrl = `elsesaid://story/${story.id}`;
-    const login = await createLogin('reader');
-    await writeDocuments({ [`users/${login.userId}`]: { tier: 'pro', proExpiresAt: Date.now() + HOUR_MS } });
+    const login = await createLogin('subscriber');
+    const { proExpiresAt } = await readDocument(`users/${login.userId}`);
+    setDeviceClock(proExpiresAt - HOUR_MS);
     await launchApp({ login, launchUrl });
     await waitUntilCached(login, 'missingFacts');
     await setAirplaneMode(true);
-    const readClock = Date.now;
-    jest.spyOn(Date, 'now').mockImplementation(() => readClock() + HOUR_MS);
+    setDeviceClock(proExpiresAt);
     await launchApp({ launchUrl });
 
     expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();

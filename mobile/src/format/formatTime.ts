@@ -22,9 +22,9 @@ export function formatLongDate(time: number): string {
   return new Date(time).toLocaleDateString(LOCALE, { day: 'numeric', month: 'long', year: 'numeric' });
 }
 
-/** "Sunday 10 January" */
-export function formatWeekdayDate(time: number): string {
-  return new Date(time).toLocaleDateString(LOCALE, { weekday: 'long', day: 'numeric', month: 'long' });
+/** "Sunday 10 January", or "Sun 10 Jan" */
+export function formatWeekdayDate(time: number, length: 'long' | 'short'): string {
+  return new Date(time).toLocaleDateString(LOCALE, { weekday: length, day: 'numeric', month: length });
 }
 
 /** "09:05" on the day of `now`, otherwise "9 Jan, 09:05". */

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { FeedChips, type FeedSection } from '../components/feed/FeedChips';
 import { FeedList } from '../components/feed/FeedList';
 import { TabHeader } from '../components/ui/Header';
@@ -10,6 +11,9 @@ import { useFollowedTopicIds } from '../hooks/useFollowedTopicIds';
 import { useNow } from '../hooks/useNow';
 import type { TabScreenProps } from '../navigation/routes';
 
+/** The narrowest screen on which the longest date fits beside the three header buttons. */
+const LONG_DATE_MIN_WIDTH = 390;
+
 function getFeedFilter(section: FeedSection, followedTopicIds: string[]): FeedFilter {
   if (section === 'all') return { kind: 'all' };
   if (section === 'following') return { kind: 'following', topicIds: [...followedTopicIds].sort() };
@@ -18,6 +22,7 @@ function getFeedFilter(section: FeedSection, followedTopicIds: string[]): FeedFi
 
 export function FeedScreen({ navigation }: TabScreenProps<'Feed'>) {
   const now = useNow();
+  const { width, fontScale } = useWindowDimensions();
   const [section, setSection] = useState<FeedSection>('all');
   const followedTopicIds = useFollowedTopicIds();
   const filter = useMemo(() => getFeedFilter(section, followedTopicIds), [section, followedTopicIds]);
@@ -25,7 +30,7 @@ export function FeedScreen({ navigation }: TabScreenProps<'Feed'>) {
   return (
     <Screen>
       <TabHeader
-        subtitle={formatWeekdayDate(now)}
+        subtitle={formatWeekdayDate(now, width / fontScale < LONG_DATE_MIN_WIDTH ? 'short' : 'long')}
         title="Today’s"
         accent="stories"
         actions={

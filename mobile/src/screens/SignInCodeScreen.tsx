@@ -24,8 +24,7 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
           <Span color="link">inbox</Span>
         </Text>
         <Text variant="lead" className="mt-3">
-          {'Enter the six-digit code we sent to\n'}
-          <Span color="heading">{route.params.email}</Span>
+          Enter the six-digit code we sent to <Span color="heading">{route.params.email}</Span>
         </Text>
         <View className="mt-8">
           <CodeInput code={form.code} onChange={form.changeCode} isInvalid={form.isCodeRejected} />

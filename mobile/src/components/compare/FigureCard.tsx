@@ -58,8 +58,12 @@ export function FigureCard({ figure, getOutlet, onPress }: FigureCardProps) {
             <Text variant="subtitle" className="shrink grow">
               {text}
             </Text>
-            <Text variant="caption">{time}</Text>
-            <OutletStack outlets={outlets.slice(0, MAX_MARK_COUNT)} size={20} />
+            <View className="shrink flex-row items-center gap-2">
+              <Text variant="caption" className="shrink">
+                {time}
+              </Text>
+              <OutletStack outlets={outlets.slice(0, MAX_MARK_COUNT)} size={20} />
+            </View>
           </View>
           <View className="h-2 rounded-full bg-subtle">
             <View

@@ -62,7 +62,7 @@ export const OutletFrameRow = memo(function OutletFrameRow({ row }: { row: Outle
             <Touchable
               aria-expanded={isExpanded}
               onPress={() => setExpandedOutletId(isExpanded ? null : outlet.id)}
-              className="min-h-11 shrink grow flex-row items-center gap-1"
+              className="min-h-11 min-w-36 flex-1 flex-row items-center gap-1"
             >
               <Icon name="create-outline" size={14} color="secondary" />
               <Text variant="caption" className="shrink">

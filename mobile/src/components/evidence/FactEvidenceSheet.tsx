@@ -69,15 +69,17 @@ interface FactEvidenceSheetProps {
 
 export function FactEvidenceSheet({ storyId, fact, getOutlet, isVisible, onClose }: FactEvidenceSheetProps) {
   return (
-    <Sheet label="Evidence" isVisible={isVisible} onClose={onClose}>
+    <Sheet
+      label="Evidence"
+      isVisible={isVisible}
+      onClose={onClose}
+      footer={<AskOutletButton storyId={storyId} factId={fact.id} outletIds={fact.omittedBy} onNavigate={onClose} />}
+    >
       <SheetHeading overline="Evidence" title={fact.fact} />
       <View>
         {COVERAGE_STATUSES.map((status) => (
           <CoverageGroup key={status} fact={fact} status={status} getOutlet={getOutlet} />
         ))}
-        <View className="gap-2">
-          <AskOutletButton storyId={storyId} factId={fact.id} outletIds={fact.omittedBy} onNavigate={onClose} />
-        </View>
       </View>
     </Sheet>
   );

@@ -26,7 +26,7 @@ export function CodeInput({ code, onChange, isInvalid }: CodeInputProps) {
 
   return (
     <View>
-      <View aria-hidden className="flex-row gap-2">
+      <View aria-hidden className="flex-row gap-1.5">
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
             key={index}

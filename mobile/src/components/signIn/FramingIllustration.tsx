@@ -5,7 +5,7 @@ import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 
 const HEADLINES = [
-  { text: 'Storm chaos shuts port', highlightEnd: 11, framing: 'alarmist', rotation: '-2deg' },
+  { text: 'Chaos shuts port', highlightEnd: 5, framing: 'alarmist', rotation: '-2deg' },
   { text: 'Port closes for a day', highlightEnd: 0, framing: 'neutral', rotation: '1.5deg' },
   { text: 'Minor delay at port', highlightEnd: 5, framing: 'dismissive', rotation: '-1deg' },
 ] as const;

@@ -1,9 +1,11 @@
 import type { Analysis } from '@elsesaid/domain';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { CompareSection } from '../../navigation/routes';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+const TILE_MIN_WIDTH = 84;
 
 interface FindingTilesProps {
   analysis: Analysis;
@@ -13,6 +15,7 @@ interface FindingTilesProps {
 /** What Compare holds, as a count for each of its sections. */
 export function FindingTiles({ analysis, framingCount }: FindingTilesProps) {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const tiles: { section: CompareSection; count: number; singular: string; plural: string }[] = [
     { section: 'outlets', count: framingCount, singular: 'framing', plural: 'framings' },
     {
@@ -32,7 +35,8 @@ export function FindingTiles({ analysis, framingCount }: FindingTilesProps) {
             key={section}
             aria-label={`${count} ${label}`}
             onPress={() => navigation.navigate('Compare', { storyId: analysis.storyId, section })}
-            className="min-w-[30%] grow rounded-[20px] border border-border bg-card py-3 pl-3.5 pr-2"
+            style={{ minWidth: TILE_MIN_WIDTH * fontScale }}
+            className="flex-1 rounded-[20px] border border-border bg-card py-3 pl-3.5 pr-2"
           >
             <Text variant="subtitle" color={count > 0 ? 'link' : 'secondary'}>
               {count}

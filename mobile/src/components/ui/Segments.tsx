@@ -20,7 +20,7 @@ export function Segments<Value extends string>({ options, value, onChange }: Seg
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-auto py-1"
+            className="min-h-11 shrink grow py-1"
           >
             <View className={clsx('grow justify-center rounded-xl px-2 py-1', isSelected && 'bg-card')}>
               <Text
