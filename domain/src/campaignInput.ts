@@ -4,7 +4,7 @@ import { bodySchema, subjectSchema } from './campaignMessage';
 import { httpUrlSchema, idSchema } from './common';
 import { emailSchema } from './signIn';
 
-export const MAX_CAMPAIGN_TITLE_LENGTH = 120;
+const MAX_CAMPAIGN_TITLE_LENGTH = 120;
 export const MAX_EVIDENCE_TEXT_LENGTH = 600;
 export const MAX_EVIDENCE_COUNT = 10;
 export const MAX_INSTRUCTION_COUNT = 8;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { activitySchema, type Campaign } from './campaignDocuments';
 import { idSchema } from './common';
 
-export const MAX_SUBJECT_LENGTH = 200;
+const MAX_SUBJECT_LENGTH = 200;
 const MIN_BODY_LENGTH = 20;
 export const MAX_BODY_LENGTH = 5000;
 

@@ -4,7 +4,7 @@ import { getServices } from '../platform/services';
 import { startHandoff } from '../store/activityStore';
 import { showToast } from '../store/toastStore';
 
-export type MailAppResult = 'opened' | 'noMailApp' | 'tooLong';
+type MailAppResult = 'opened' | 'noMailApp' | 'tooLong';
 
 function handOff(
   { id, title, method }: Campaign,

@@ -15,7 +15,7 @@ export interface Answer {
 }
 
 /** A message that was passed to a mail app, the share sheet or a form, and awaits "Did you send it?". */
-export interface Handoff {
+interface Handoff {
   campaignId: string;
   campaignTitle: string;
   method: Campaign['method'];
