@@ -1,12 +1,10 @@
 import type { CitedSentence } from '@elsesaid/domain';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { analyzeArticles } from '../../src/pipeline/analysis/analyzeArticles';
 import { builtInAnalyzer } from '../../src/pipeline/analysis/builtInAnalyzer';
 import type { PipelineCommand } from '../pipelineCommand';
 import { readJsonLines } from '../readJsonLines';
-import { articleRowSchema, toSourceArticle } from './articleRow';
-
-const storyRowSchema = z.object({ storyId: z.string(), articles: z.array(articleRowSchema).min(1) });
+import { storyRowSchema, toSourceArticle } from './articleRow';
 
 const joinSentences = (sentences: CitedSentence[]) => sentences.map(({ text }) => text).join(' ');
 

@@ -16,6 +16,8 @@ export const articleRowSchema = z.object({
 });
 type ArticleRow = z.infer<typeof articleRowSchema>;
 
+export const storyRowSchema = z.object({ storyId: z.string(), articles: z.array(articleRowSchema).min(1) });
+
 function getReadDepth({ body, description }: ArticleRow): ReadDepth {
   if (countWords(body ?? '') >= MIN_FULL_WORD_COUNT) return 'full';
   return body || description ? 'excerpt' : 'headline';

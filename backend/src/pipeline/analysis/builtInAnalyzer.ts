@@ -6,6 +6,7 @@ import { draftMissingFacts } from './builtIn/draftMissingFacts';
 import { draftNarrative } from './builtIn/draftNarrative';
 import { listCandidates } from './builtIn/listCandidates';
 import { selectCoreArticles } from './builtIn/selectCoreArticles';
+import { selectSummary } from './builtIn/selectSummary';
 import { parseStory } from './text/parseStory';
 
 function draftAnalysis(articles: SourceArticle[]): AnalysisDraft {
@@ -13,10 +14,11 @@ function draftAnalysis(articles: SourceArticle[]): AnalysisDraft {
   const coreArticles = selectCoreArticles(story);
   const { figures, disputedSentences } = draftFigures(story);
   const candidates = listCandidates(coreArticles).filter(({ sentence }) => !disputedSentences.has(sentence));
+  const summary = selectSummary(candidates, coreArticles);
   return {
-    ...draftNarrative(candidates, coreArticles),
+    ...draftNarrative(summary, candidates, coreArticles),
     frames: draftFrames(story),
-    missingFacts: draftMissingFacts(candidates, coreArticles, story),
+    missingFacts: draftMissingFacts(summary[0], candidates, coreArticles, story),
     figures,
   };
 }

@@ -1,19 +1,21 @@
 import type { DraftFigure } from '../analysisDraft';
 import { isSameWhenRounded } from '../text/amounts';
 import { findQuantities } from '../text/findQuantities';
-import type { ArticleSentence } from '../text/parseArticle';
+import { memoize } from '../text/memoize';
+import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import { computeTermShare } from '../text/parseSentences';
 import type { ParsedStory } from '../text/parseStory';
 import { findMeasurements, type Measurement } from './findMeasurements';
 
 const MIN_SHARED_CONTEXT = 0.4;
-const MAX_COMPARED_MEASUREMENT_COUNT = 60;
-const CASUALTY_KEY_PATTERN = /^people (?:die|injur)$/;
+const MAX_COMPARED_MEASUREMENT_COUNT = 40;
+const CASUALTY_KEY_PATTERN = /^people (?:die|injur|miss|displac|evacu|hospit)$/;
 const MAX_CASUALTY_PROSE_INDEX = 5;
 const PERIOD_PATTERN =
   /\b(?:(?:19|20)\d\d|January|February|March|April|May|June|July|August|September|October|November|December|(?:last|next|this|a|per|each|every) (?:day|week|month|quarter|year)|ago|since|previously|daily|annually)\b/g;
 
-const listPeriods = ({ text }: ArticleSentence) => [...new Set(text.match(PERIOD_PATTERN))].sort().join();
+const listPeriods = memoize(({ text }: ArticleSentence) => [...new Set(text.match(PERIOD_PATTERN))].sort().join());
+const listQuantities = memoize(({ prose }: ParsedArticle) => prose.flatMap(findQuantities));
 
 function hasSameContext(first: Measurement, second: Measurement): boolean {
   if (listPeriods(first.sentence) !== listPeriods(second.sentence)) return false;
@@ -35,14 +37,12 @@ function isCompatible(first: Measurement, second: Measurement): boolean {
 
 /** An article that also states the other value for the same noun treats the two as different quantities. */
 function statesValueOf({ sentence }: Measurement, { quantity }: Measurement): boolean {
-  return sentence.article.prose
-    .flatMap(findQuantities)
-    .some(
-      (other) =>
-        other.unit === quantity.unit &&
-        isSameWhenRounded(other.value, quantity.value) &&
-        (other.unit !== null || other.nounTokens.at(-1)?.term === quantity.nounTokens.at(-1)?.term),
-    );
+  return listQuantities(sentence.article).some(
+    (other) =>
+      other.unit === quantity.unit &&
+      isSameWhenRounded(other.value, quantity.value) &&
+      (other.unit !== null || other.nounTokens.at(-1)?.term === quantity.nounTokens.at(-1)?.term),
+  );
 }
 
 function isDisagreement(first: Measurement, second: Measurement): boolean {
@@ -76,10 +76,11 @@ export function draftFigures({ articles }: ParsedStory): {
 } {
   const measurementsByKey = new Map<string, Measurement[]>();
   for (const measurement of articles.flatMap(({ prose }) => prose.flatMap(findMeasurements))) {
-    measurementsByKey.set(measurement.key, [...(measurementsByKey.get(measurement.key) ?? []), measurement]);
+    const earlierMeasurements = measurementsByKey.get(measurement.key)?.slice(1 - MAX_COMPARED_MEASUREMENT_COUNT) ?? [];
+    measurementsByKey.set(measurement.key, [...earlierMeasurements, measurement]);
   }
   const disagreements = [...measurementsByKey.values()]
-    .map((measurements) => groupDisagreements(measurements.slice(-MAX_COMPARED_MEASUREMENT_COUNT)))
+    .map(groupDisagreements)
     .filter((groups) => groups.length > 1)
     .sort((first, second) => second.flat().length - first.flat().length);
 

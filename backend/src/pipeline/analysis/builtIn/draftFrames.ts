@@ -1,7 +1,7 @@
 import type { DraftFrame } from '../analysisDraft';
 import { labelFraming } from '../framing/labelFraming';
 import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
-import { countWords } from '../text/parseSentences';
+import { countWords, isVerb } from '../text/parseSentences';
 import type { ParsedStory } from '../text/parseStory';
 import { findSpeaker } from './findSpeaker';
 
@@ -33,16 +33,18 @@ function listQuotes(sentence: ArticleSentence): QuoteCandidate[] {
       const quotedTokens = tokens.filter(
         (token) => start + token.start >= range.start && start + token.start < range.end,
       );
-      const hasVerb = quotedTokens.some(({ partOfSpeech }) => partOfSpeech === 'VERB' || partOfSpeech === 'AUX');
+      const hasVerb = quotedTokens.some(isVerb);
       if (wordCount < MIN_QUOTE_WORD_COUNT || wordCount > MAX_QUOTE_WORD_COUNT || !hasVerb) return [];
       // Words in title case are the name of a work.
       if (!/ \p{Ll}{4}/u.test(quote)) return [];
 
       const speaker = findSpeaker(sentence, range);
+      const isWholeSentence = /^[\p{Lu}\d]/u.test(quote);
+      if (!speaker && !isWholeSentence) return [];
       const titleTermCount = quotedTokens.filter(({ term }) => term && titleTerms?.has(term)).length;
       const score =
         (speaker ? 3 : 0) +
-        (/^[\p{Lu}\d]/u.test(quote) ? 3 : 0) +
+        (isWholeSentence ? 3 : 0) +
         (DEPENDENT_OPENING_PATTERN.test(quote) ? -1.5 : 0) +
         (/[@#[]|\.\.\.|…/.test(quote) ? -1 : 0) +
         Math.min(titleTermCount, 2) * 0.4 -

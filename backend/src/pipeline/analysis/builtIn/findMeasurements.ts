@@ -1,4 +1,5 @@
 import { findQuantities, type Quantity } from '../text/findQuantities';
+import { memoize } from '../text/memoize';
 import type { ArticleSentence } from '../text/parseArticle';
 import type { Token } from '../text/parseSentences';
 
@@ -11,9 +12,14 @@ const PARTIAL_BEFORE_PATTERN =
   /(?:\b(?:another|additional|further|extra|other|first|last|remaining|including|between|from|of the|every|each)|\d\S* (?:to|and|or)|[\d-]) ?$/i;
 const PARTIAL_AFTER_PATTERN =
   /^(?:[-–:]| (?:more|other|additional|extra|of (?:the|them|those|whom|which|its|their)|out of|in \d+|(?:to|or|and) \W?\d)\b)/i;
-const TIME_NOUN_PATTERN = /^(?:second|minute|hour|day|week|month|quarter|year|decade|century|time|[ap]\.?m\.?)$/;
+/** A unit does not say what is measured. */
+const UNIT_NOUN_PATTERN =
+  /^(?:second|minute|hour|day|week|month|quarter|year|decade|century|time|[ap]\.?m\.?|cent|point|dollar|euro|pound|foot|mile|(?:kilo)?met(?:er|re)|km|degree)$/;
 const PEOPLE_NOUN_PATTERN = /^(?:people|person)$/;
 const TOLL_PATTERN = /\b(?:death toll|number of (?:dead|deaths))\b[^,.\d]{0,60}\b(?:to|at|of|reached|is) $/i;
+
+const CLAUSE_ENDS = new Set(['PUNCT', 'CCONJ', 'SCONJ', 'NUM', 'PROPN']);
+const MAX_CLAUSE_LENGTH = 60;
 
 /** An amount with what it measures. Two measurements of one quantity have the same `key`. */
 export interface Measurement {
@@ -27,26 +33,34 @@ export interface Measurement {
 
 type Subject = Pick<Measurement, 'key' | 'label'>;
 
-const joinTokens = (tokens: Token[]) => tokens.map(({ text }) => text).join(' ');
+const joinTokens = (tokens: Token[]) =>
+  tokens
+    .map(({ text }) => text)
+    .join(' ')
+    .replaceAll(' - ', '-');
 
 /** Reads "were treated in hospital" from the tokens that follow a noun phrase. */
 function readPredicate(tokens: Token[]): { verb: Token; label: string } | null {
   const verbIndex = tokens.findIndex(({ partOfSpeech }) => partOfSpeech !== 'AUX' && partOfSpeech !== 'ADV');
   const [verb, particle, object] = tokens.slice(verbIndex);
   if (!verb?.term || (verb.partOfSpeech !== 'VERB' && !/^(?:dead|missing)$/.test(verb.text))) return null;
-  const hasBareObject =
-    /^(?:in|to)$/.test(particle?.text ?? '') && object?.partOfSpeech === 'NOUN' && object.text === object.lemma;
-  const words = tokens.slice(verbIndex, verbIndex + (hasBareObject ? 3 : 1));
   const isPassive = verb.partOfSpeech !== 'VERB' || tokens.slice(0, verbIndex).some(({ lemma }) => lemma === 'be');
-  return {
-    verb,
-    label: isPassive ? joinTokens(words) : `that ${joinTokens([...tokens.slice(0, verbIndex), ...words])}`,
-  };
+  if (isPassive) {
+    const hasBareObject =
+      /^(?:in|to)$/.test(particle?.text ?? '') && object?.partOfSpeech === 'NOUN' && object.text === object.lemma;
+    return { verb, label: ` ${joinTokens(tokens.slice(verbIndex, verbIndex + (hasBareObject ? 3 : 1)))}` };
+  }
+  const clauseLength = tokens.findIndex(
+    ({ text, partOfSpeech }, index) =>
+      index > verbIndex && text !== '-' && (partOfSpeech !== 'ADP' ? CLAUSE_ENDS.has(partOfSpeech) : text !== 'of'),
+  );
+  const clause = joinTokens(tokens.slice(0, clauseLength));
+  return { verb, label: clause.length <= MAX_CLAUSE_LENGTH ? ` that ${clause}` : '' };
 }
 
 function readCountSubject({ nounTokens }: Quantity, tokensBefore: Token[], tokensAfter: Token[]): Subject | null {
   const noun = nounTokens.at(-1);
-  if (!noun?.term || TIME_NOUN_PATTERN.test(noun.lemma)) return null;
+  if (!noun?.term || UNIT_NOUN_PATTERN.test(noun.lemma)) return null;
   const nounKey = PEOPLE_NOUN_PATTERN.test(noun.lemma) ? 'people' : nounTokens.map(({ term }) => term).join(' ');
   const nounLabel = joinTokens(nounTokens);
 
@@ -55,7 +69,7 @@ function readCountSubject({ nounTokens }: Quantity, tokensBefore: Token[], token
   if (predicate)
     return {
       key: `${nounKey} ${predicate.verb.term}`,
-      label: `${nounLabel} ${predicate.label}`.replace(/^people that/, 'people who'),
+      label: `${nounLabel}${predicate.label}`.replace(/^people that/, 'people who'),
     };
   if (governingVerb?.partOfSpeech !== 'VERB' || !governingVerb.term) return null;
   const participle = governingVerb.text.replace(/ing$/, 'ed');
@@ -85,7 +99,7 @@ function readMoneySubject({ unit, nounTokens }: Quantity, tokensBefore: Token[])
   return { key: `${unit} ${head.term}`, label };
 }
 
-export function findMeasurements(sentence: ArticleSentence): Measurement[] {
+export const findMeasurements = memoize((sentence: ArticleSentence): Measurement[] => {
   const { text, tokens } = sentence;
   return findQuantities(sentence).flatMap((quantity): Measurement[] => {
     const hedge = HEDGE_PATTERN.exec(text.slice(0, quantity.start))?.[0] ?? '';
@@ -104,4 +118,4 @@ export function findMeasurements(sentence: ArticleSentence): Measurement[] {
     const bound = LOWER_BOUND_PATTERN.test(hedge) ? 'lower' : UPPER_BOUND_PATTERN.test(hedge) ? 'upper' : null;
     return subject ? [{ sentence, quantity, bound, ...subject }] : [];
   });
-}
+});

@@ -4,7 +4,9 @@ import { APPOSITIVE, findNames, findPerson, NAME, type Person, SPEECH_VERB } fro
 
 const SOURCE_NOUN = String.raw`(?:spokes(?:man|woman|person)|officials?|company|agency|ministry|department|office|authority|group|board|bank|police|court|union|regulator|researchers|authors|resident|witness|president|minister|senator|governor|judge|lawyer)`;
 const DESCRIPTION = String.raw`(?:[Aa]n?|[Tt]he|[Oo]ne) (?:[\p{L}.'’-]+ ){0,4}?${SOURCE_NOUN}\b(?! (?:for|of|\p{Lu}))`;
-const SUBJECT = String.raw`(?:(?<pronoun>[Ss]?[Hh]e)\b|(?<description>${DESCRIPTION})|(?:(?:[\p{L}.'’-]+ ){0,4}?(?:spokes\w+|secretary|director|chief|executive|analyst|leader|attorney|adviser|minister) )?(?<name>${NAME})(?!['’]s|\p{L}))`;
+/** Such as "union leader ", before a name. */
+const OCCUPATION = String.raw`(?:(?!${SPEECH_VERB} )[\p{L}.'’-]+ ){0,4}?(?!after |over |under |for )\p{Ll}+(?:er|or|ist|yst|ent|man|person|ary|ief|ive|ney) `;
+const SUBJECT = String.raw`(?:[Ss]?[Hh]e\b|(?<description>${DESCRIPTION})|(?:${OCCUPATION}|the )?(?<name>${NAME})(?!['’]s|\p{L}))`;
 const PARTY_OR_ROLE = String.raw`(?: \([^)]{1,20}\)|, [DRI]-[\p{L}. ]{2,15},|${APPOSITIVE},)?`;
 
 /** `…,” said Okoro` and `…,” Okoro said` */
@@ -23,7 +25,7 @@ const PRECEDING_ATTRIBUTION_PATTERN = new RegExp(
 const MAX_ANTECEDENT_DISTANCE = 2;
 
 function describePerson({ name, titledName, role }: Person): string {
-  return role ? `${name}, ${role.replace(/^(?:an?|the) /, '')}` : titledName;
+  return role && titledName === name ? `${name}, ${role.replace(/^(?:an?|the) /, '')}` : titledName;
 }
 
 /** Returns the only person named, outside quotations, in the nearest text before `offset` that names anyone. */

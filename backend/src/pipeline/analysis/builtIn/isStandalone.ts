@@ -1,43 +1,55 @@
 import { type ArticleSentence, getNarrationTokens } from '../text/parseArticle';
-import { countWords, type Token } from '../text/parseSentences';
+import { countWords, isNoun, isVerb, type Token } from '../text/parseSentences';
+import { isSurname } from './people';
 
 const MIN_WORD_COUNT = 7;
-const MAX_WORD_COUNT = 52;
+const MAX_WORD_COUNT = 58;
 const MIN_NARRATION_SHARE = 0.55;
 
 /** A connective that can be cut without changing what the sentence states. */
 export const CONNECTIVE_PATTERN =
-  /^(?:(?:But|And|Yet)(?: still,|,)?|(?:However|Meanwhile|Still|Also|Additionally|Moreover|Furthermore|Separately|Nevertheless|Nonetheless|Indeed|Notably|Elsewhere|In addition|In fact|For example|For instance|At the same time|In the meantime),) /;
-const DEPENDENT_OPENING_PATTERN =
-  /^(?:So|Or|Then|Thus|Hence|Instead|Rather|Otherwise|Similarly|Likewise|Such|Another|Others?|Both|Neither|Either|Each|Here|Now|Later|Afterwards?|Since then|Even|Not|Nor|Plus|Because|Which|What|Why|How|If|Asked|When asked|Of course|As a result|In (?:response|turn|contrast|return|other words|short|all)|By (?:then|contrast|comparison)|On the other|At (?:the time|one point)|For (?:now|\w+ part)|The (?:latter|former,|rest|same|other|two|three|pair)|(?:Some|Many|Most|One|None|All|Several)(?= (?:of th[eo][ms]|are|were|have|had|said|say)))\b|^(?:\S+ ){1,3}(?:later|earlier),/;
-const PERSONAL_PATTERN = /^(?:I|me|[Mm]y|[Ww]e|us|[Oo]ur|[Yy]our?|[Ll]et|[Pp]lease)$/;
+  /^(?:(?:But|And|Yet),?|(?:However|Meanwhile|Meantime|Still|Also|Additionally|Moreover|Furthermore|Separately|Nevertheless|Nonetheless|Indeed|Notably|Elsewhere|In addition|In fact|For example|For instance|At the same time|In the meantime),) /;
+const DEPENDENT_PATTERNS = [
+  /^(?:So|Or|Then|Thus|Hence|Instead|Rather|Otherwise|Similarly|Likewise|Such|Another|Others?|Both|Neither|Either|Each|Here|Now|Later|Afterwards?|Even|Not|Nor|Plus|Also|Still|Meanwhile|Meantime|However|Because|Which|What|Why|How|If|Asked|Like|Unlike)\b/,
+  /^(?:When asked|Of course|As a result|In (?:response|turn|contrast|return|other|short|all|doing so)|By (?:then|contrast|comparison)|On the other|At one point|For (?:now|\w+ part))\b/,
+  /^(?:The (?:latter|former,|rest|same|other|two|three|pair)|(?:Some|Many|Most|One|None|All|Several) (?:of th[eo][ms]e?|are|were|have|had|said|say))\b/,
+  /^(?:\S+ ){1,3}(?:later|earlier),/,
+  /\b(?:since then|at the time(?! of)|(?:do|did|done|doing) so|a (?:short )?while ago|the other [$£€\d]|as well\.|, too\.|either\.)/i,
+  // A number that has lost its noun: "none of the four has", "18 percent had been restored"
+  /\bthe (?:two|three|four|five|six) (?:ha[sd]|have|were|are)\b|(?:^|, )(?:[Oo]nly |[Aa]bout )?[\d.]+(?:%| per ?cent)? (?:ha[sd]|have|w(?:as|ere)|said)\b/,
+];
+/** A caption describes a scene in the present tense, or gives its full date. */
+const CAPTION_PATTERN = / (?:as|during|near|outside) |\b\d{1,2}, 20\d\d\b/;
+const NEWS_TENSE_PATTERN =
+  /^(?:has|have|had|was|were|did|will|would|could|can|says?|remains?|faces?|comes?|plans?|expects?|wants?|shows?)$/;
+const PERSONAL_PATTERN = /^(?:I|me|[Mm]y|[Ww]e|us|[Oo]ur|[Yy]our?|Let|[Pp]lease)$/;
 const SINGULAR_PRONOUN_PATTERN = /^(?:he|she|him|his|her)$/;
-const OTHER_PRONOUN_PATTERN = /^(?:it|its|they|them|their)$/;
-const DEMONSTRATIVE_PATTERN = /^(?:this|these|those|that)$/;
+const PRONOUN_PATTERN = /^(?:he|she|him|his|her|it|its|they|them|their)$/;
+const POSSESSIVE_PATTERN = /^(?:his|her|its|their)$/;
 const TIME_NOUN_PATTERN = /^(?:week|weekend|month|year|morning|afternoon|evening|spring|summer|autumn|fall|winter)$/;
 
-const isNoun = ({ partOfSpeech }: Token) => partOfSpeech === 'NOUN' || partOfSpeech === 'PROPN';
+function hasAntecedent(pronoun: string, earlierTokens: Token[], { article }: ArticleSentence): boolean {
+  // After a comma a pronoun starts a new clause, as in "Ten were hurt, he said."
+  if (earlierTokens.at(-1)?.text === ',') return false;
+  if (!earlierTokens.some(isVerb) && !POSSESSIVE_PATTERN.test(pronoun)) return false;
+  const isPerson = ({ text }: Token) => isSurname(article, text);
+  if (SINGULAR_PRONOUN_PATTERN.test(pronoun) && !earlierTokens.some(isPerson)) return false;
+  // An object pronoun cannot stand for the subject, so it needs a second noun phrase.
+  const nounPhraseCount = earlierTokens.filter(
+    (token, index) => isNoun(token) && !earlierTokens.slice(index + 1, index + 2).some(isNoun),
+  ).length;
+  return nounPhraseCount >= (pronoun === 'him' || pronoun === 'them' ? 2 : 1);
+}
 
 /** True when the token at `index` points to something outside the sentence. */
-function isDangling(tokens: Token[], index: number): boolean {
+function isDangling(tokens: Token[], index: number, sentence: ArticleSentence): boolean {
   const word = tokens[index]?.text.toLowerCase() ?? '';
-  if (SINGULAR_PRONOUN_PATTERN.test(word) || OTHER_PRONOUN_PATTERN.test(word)) {
-    const earlierTokens = tokens.slice(0, index);
-    // An antecedent comes before the main verb, so "On Monday, he said" has none.
-    const hasVerb = earlierTokens.some(({ partOfSpeech }) => partOfSpeech === 'VERB' || partOfSpeech === 'AUX');
-    const isAfterOpeningPhrase = earlierTokens.at(-1)?.text === ',' && tokens[0] && !isNoun(tokens[0]);
-    if (!hasVerb && !/^(?:and|or)$/.test(earlierTokens.at(-1)?.text ?? '')) return true;
-    if (isAfterOpeningPhrase || !earlierTokens.some(isNoun)) return true;
-    return (
-      SINGULAR_PRONOUN_PATTERN.test(word) &&
-      !earlierTokens.some(({ partOfSpeech, term }) => partOfSpeech === 'PROPN' && term)
-    );
-  }
-  if (!DEMONSTRATIVE_PATTERN.test(word)) return false;
   const nextWord = tokens[index + 1]?.lemma ?? '';
+  if (PRONOUN_PATTERN.test(word)) return !hasAntecedent(word, tokens.slice(0, index), sentence);
   if (word === 'this') return !TIME_NOUN_PATTERN.test(nextWord);
   if (word === 'those') return !/^(?:who|with|in|of)$/.test(nextWord);
-  return word === 'these' || index === 0 || tokens[index - 1]?.partOfSpeech === 'ADP';
+  if (word === 'that') return index === 0 || tokens[index - 1]?.partOfSpeech === 'ADP';
+  return word === 'these';
 }
 
 function hasBalancedMarks({ text, start, paragraph }: ArticleSentence): boolean {
@@ -49,19 +61,31 @@ function hasBalancedMarks({ text, start, paragraph }: ArticleSentence): boolean 
   return !splitsQuotation && countMatches(/["“”]/g) % 2 === 0 && countMatches(/\(/g) === countMatches(/\)/g);
 }
 
+function isCaption(text: string, tokens: Token[]): boolean {
+  const isNewsTense = (token: Token, index: number) => {
+    const isPast =
+      token.partOfSpeech === 'VERB' && token.text.toLowerCase() !== token.lemma && !/(?:s|ing)$/.test(token.text);
+    const isPresentPassive = /^(?:is|are)$/.test(tokens[index - 1]?.text ?? '');
+    return NEWS_TENSE_PATTERN.test(token.text) || (isPast && !isPresentPassive);
+  };
+  const isProgressive = /\b(?:is|are) (?:\w+ing|set|expected|due)\b/.test(text);
+  return CAPTION_PATTERN.test(text) && !isProgressive && !tokens.some(isNewsTense);
+}
+
 /** True for a statement in the outlet's own voice that needs no earlier sentence for its pronouns and connectives. */
 export function isStandalone(sentence: ArticleSentence): boolean {
   const text = sentence.text.replace(CONNECTIVE_PATTERN, '').replace(/^./, (letter) => letter.toUpperCase());
   const wordCount = countWords(text);
   if (wordCount < MIN_WORD_COUNT || wordCount > MAX_WORD_COUNT) return false;
-  if (!/^[\p{L}\d][^?!]*\.["”’']?$/u.test(text) || DEPENDENT_OPENING_PATTERN.test(text) || !hasBalancedMarks(sentence))
-    return false;
+  if (!/^[\p{L}\d][^?!]*\.["”’']?$/u.test(text) || !hasBalancedMarks(sentence)) return false;
+  if (DEPENDENT_PATTERNS.some((pattern) => pattern.test(text))) return false;
 
   const connectiveLength = sentence.text.length - text.length;
   const tokens = getNarrationTokens(sentence).filter(({ start }) => start >= connectiveLength);
   return (
     tokens.length >= MIN_NARRATION_SHARE * sentence.tokens.length &&
-    tokens.some(({ partOfSpeech }) => partOfSpeech === 'VERB' || partOfSpeech === 'AUX') &&
-    !tokens.some((token, index) => PERSONAL_PATTERN.test(token.text) || isDangling(tokens, index))
+    tokens.some(isVerb) &&
+    !isCaption(text, tokens) &&
+    !tokens.some((token, index) => PERSONAL_PATTERN.test(token.text) || isDangling(tokens, index, sentence))
   );
 }

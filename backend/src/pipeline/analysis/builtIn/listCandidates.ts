@@ -1,13 +1,24 @@
-import { isClearMatch } from '../coverage/judgeCoverage';
-import { matchWording } from '../coverage/matchWording';
+import { isClearMatch, matchWording } from '../coverage/matchWording';
+import { labelFraming } from '../framing/labelFraming';
+import { findQuantities } from '../text/findQuantities';
 import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import { computeTermShare } from '../text/parseSentences';
+import { findMeasurements } from './findMeasurements';
 import { isStandalone } from './isStandalone';
 
-const MAX_PROSE_INDEX = 40;
+const MAX_PROSE_INDEX = 30;
+const HALF_PROMINENCE_INDEX = 6;
 /** Two sentences share this much by chance. */
 const CHANCE_SHARE = 0.2;
 const MAX_REPEATED_TERM_SHARE = 0.5;
+const MAX_PARALLEL_TERM_SHARE = 0.3;
+const FULL_SUPPORT_SHARE = 0.65;
+const SUPPORT_WEIGHT = 0.7;
+/** The first report counts this much less than the last, which knows more. */
+const STALENESS_DISCOUNT = 0.15;
+const LOADED_WORDING_FACTOR = 0.5;
+/** Notes on the reporting itself. */
+const PROCESS_PATTERN = /\b(?:for comment|to comment|not comment|anonymity|first reported)\b/;
 
 /** A sentence that could be shown outside its article. */
 export interface Candidate {
@@ -16,10 +27,25 @@ export interface Candidate {
   confirmations: ArticleSentence[];
   /** From 0 to 1: how many reports say it, and how early in their text. */
   importance: number;
+  /** Two sentences that share a key state the same amount, or amounts of the same thing. */
+  quantityKeys: string[];
 }
 
-function getProminence({ index, proseIndex }: ArticleSentence): number {
-  return 1 / (1 + (proseIndex ?? index) / 6);
+/** From 1 for an article's first sentence towards 0. */
+export function getProminence({ index, proseIndex }: ArticleSentence): number {
+  return 1 / (1 + (proseIndex ?? index) / HALF_PROMINENCE_INDEX);
+}
+
+function getStaleness({ source }: ParsedArticle, articles: ParsedArticle[]): number {
+  return articles.filter((other) => other.source.publishedAt > source.publishedAt).length / articles.length;
+}
+
+function listQuantityKeys(sentence: ArticleSentence): string[] {
+  const amountKeys = findQuantities(sentence).flatMap(({ value, unit, nounTokens }) => {
+    const measure = unit ?? nounTokens.at(-1)?.term;
+    return measure ? [`${value} ${measure}`] : [];
+  });
+  return [...amountKeys, ...findMeasurements(sentence).map(({ key }) => key)];
 }
 
 function createCandidate(sentence: ArticleSentence, articles: ParsedArticle[]): Candidate {
@@ -27,32 +53,47 @@ function createCandidate(sentence: ArticleSentence, articles: ParsedArticle[]): 
     .filter(({ source }) => source.outletId !== sentence.article.source.outletId)
     .map((article) => matchWording(sentence, article))
     .filter((match) => match !== null);
-  const support = matches.reduce(
-    (sum, match) =>
-      sum + Math.min(1, Math.max(0, match.share - CHANCE_SHARE) / 0.45) * (0.3 + 0.7 * getProminence(match.sentence)),
-    0,
-  );
-  return {
-    sentence,
-    confirmations: matches.filter(isClearMatch).map((match) => match.sentence),
-    importance: 0.7 * (support / Math.max(1, articles.length - 1)) + 0.3 * getProminence(sentence),
-  };
+  const supports = matches.map((match) => {
+    const strength = Math.min(1, Math.max(0, match.share - CHANCE_SHARE) / (FULL_SUPPORT_SHARE - CHANCE_SHARE));
+    return (strength * (1 + 2 * getProminence(match.sentence))) / 3;
+  });
+  const support = supports.reduce((sum, value) => sum + value, 0) / Math.max(1, articles.length - 1);
+  const confirmations = matches.filter((match) => isClearMatch(sentence, match)).map((match) => match.sentence);
+
+  let importance = SUPPORT_WEIGHT * support + (1 - SUPPORT_WEIGHT) * getProminence(sentence);
+  importance *= 1 - STALENESS_DISCOUNT * getStaleness(sentence.article, articles);
+  if (confirmations.length === 0 && labelFraming(sentence.text).framing !== 'neutral')
+    importance *= LOADED_WORDING_FACTOR;
+  return { sentence, confirmations, importance, quantityKeys: listQuantityKeys(sentence) };
 }
 
 /** Returns the standalone sentences of `articles`, most important first. */
 export function listCandidates(articles: ParsedArticle[]): Candidate[] {
   return articles
-    .flatMap(({ prose }) => prose.slice(0, MAX_PROSE_INDEX).filter(isStandalone))
+    .flatMap(({ prose }) => prose.slice(0, MAX_PROSE_INDEX))
+    .filter((sentence) => !PROCESS_PATTERN.test(sentence.text) && isStandalone(sentence))
     .map((sentence) => createCandidate(sentence, articles))
     .sort((first, second) => second.importance - first.importance);
 }
 
+/** Two outlets' opening sentences, or two sentences with one verb, need fewer shared terms to be the same news. */
+function isParallel(first: ArticleSentence, second: ArticleSentence): boolean {
+  if (first.article === second.article) return false;
+  if (first.proseIndex === 0 && second.proseIndex === 0) return true;
+  return first.tokens.some(
+    ({ partOfSpeech, term }) => partOfSpeech === 'VERB' && term !== null && second.terms.has(term),
+  );
+}
+
 /** True when two candidates say much the same. */
 export function isRepetition(first: Candidate, second: Candidate): boolean {
+  if (first.confirmations.includes(second.sentence) || second.confirmations.includes(first.sentence)) return true;
+  if (first.quantityKeys.some((key) => second.quantityKeys.includes(key))) return true;
+  const share = Math.max(
+    computeTermShare(first.sentence, second.sentence.terms),
+    computeTermShare(second.sentence, first.sentence.terms),
+  );
   return (
-    first.confirmations.includes(second.sentence) ||
-    second.confirmations.includes(first.sentence) ||
-    computeTermShare(first.sentence, second.sentence.terms) > MAX_REPEATED_TERM_SHARE ||
-    computeTermShare(second.sentence, first.sentence.terms) > MAX_REPEATED_TERM_SHARE
+    share > MAX_REPEATED_TERM_SHARE || (share > MAX_PARALLEL_TERM_SHARE && isParallel(first.sentence, second.sentence))
   );
 }

@@ -1,3 +1,4 @@
+import { memoize } from '../text/memoize';
 import type { ParsedArticle } from '../text/parseArticle';
 
 export const SPEECH_VERB = `(?:said|says|told|tells|added|adds|wrote|writes|tweeted|posted|stated|explained|warned|argued|noted|continued|declared|insisted|replied|responded|asked|recalled|announced|testified|claimed)`;
@@ -8,8 +9,9 @@ const WEEKDAY = '(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day';
 const NAME_WORD = String.raw`(?!(?:${WEEKDAY}|The|A|An|But|And|In|On|As|When|While|If|After|He|She|They|It|I|We)\b)(?:(?:\p{Lu}\.)+|${TITLE}(?!\p{L})|(?:al-)?\p{Lu}(?:[\p{L}-]|['’](?!s\b)(?=\p{L}))*)`;
 /** Capitalized words in a row, such as "Prime Minister Ana de Souza". */
 export const NAME = String.raw`${NAME_WORD}(?: (?:(?:van|von|der|de|da|del|bin|al|of(?= (?:State|Defen[cs]e|Staff) \p{Lu})) )*${NAME_WORD})*`;
+const ROLE_NOUN = String.raw`(?:CEO|chief|head|chair\w*|(?:co-?)?founder|president|minister|secretary|director|professor|spokes\w+|manager|officer|leader|partner|owner|author|editor|adviser|counsel|fellow|\w+ist|analyst)`;
 /** A description set off after a name, such as ", a safety inspector". */
-export const APPOSITIVE = String.raw`, (?:an?|the|(?!(?:who|which|while|before|after|and|but|according|in|on|at|as|with|during|when|said|told)\b)(?!\w+(?:ing|ed)\b)(?=\p{Ll})|(?=(?:\p{Lu}[\p{L}.]* ){0,3}\p{Lu}[\p{L}.]*['’]s |CEO ))(?:[^,.;:“”"()]|(?<=\b\p{Lu})\.)+`;
+export const APPOSITIVE = String.raw`, (?=(?:an?|the) |(?!${SPEECH_VERB}|who|and|with|according)(?:[\p{L}.'’-]+ ){0,3}${ROLE_NOUN}\b(?! \p{Lu}))(?:[^,.;:“”"()]|(?<=\b\p{Lu})\.)+`;
 
 const NAME_PATTERN = new RegExp(String.raw`(?<![\p{L}@#-])(?<name>${NAME})(?=(?<appositive>${APPOSITIVE})?)`, 'gu');
 const TITLES_PATTERN = new RegExp(String.raw`^(?:.* )?${TITLE}(?: of \w+)? `, 'u');
@@ -65,46 +67,50 @@ export function findNames(text: string): NameMention[] {
 }
 
 function indexPeople(article: ParsedArticle): Map<string, Person | null> {
-  const mentions = article.prose.flatMap(({ text }) =>
-    findNames(text).map((mention) => ({
-      ...mention,
-      name: mention.text.replace(TITLES_PATTERN, ''),
-      textBefore: text.slice(0, mention.start),
-      textAfter: text.slice(mention.start + mention.text.length),
-    })),
-  );
-  const surnames = mentions
-    .filter(({ text, name, textBefore, textAfter }) => {
-      if (/\bthe $/i.test(textBefore)) return false;
-      return name !== text || SPEECH_BEFORE_PATTERN.test(textBefore) || SPEECH_AFTER_PATTERN.test(textAfter);
+  const mentions = article.prose
+    .flatMap(({ text, tokens }) => {
+      // A sentence's first word is capitalized whether or not it belongs to a name.
+      const offset = tokens[0]?.partOfSpeech === 'PROPN' ? 0 : (tokens[0]?.end ?? 0);
+      return findNames(text.slice(offset)).map((mention) => ({
+        ...mention,
+        name: mention.text.replace(TITLES_PATTERN, ''),
+        textBefore: text.slice(0, offset + mention.start),
+        textAfter: text.slice(offset + mention.start + mention.text.length),
+      }));
     })
+    .filter(({ textBefore }) => !/\bthe $/i.test(textBefore));
+  const surnames = mentions
+    .filter(
+      ({ text, name, textBefore, textAfter }) =>
+        name !== text || SPEECH_BEFORE_PATTERN.test(textBefore) || SPEECH_AFTER_PATTERN.test(textAfter),
+    )
     .map(({ surname }) => surname);
 
   const personBySurname = new Map<string, Person | null>();
-  for (const { text, name, surname, role, textBefore } of mentions) {
-    const wordCount = name.split(' ').length;
-    if (
-      wordCount === 1 ||
-      wordCount > MAX_NAME_WORD_COUNT ||
-      !surnames.includes(surname) ||
-      /\bthe $/i.test(textBefore)
-    )
-      continue;
-    const person = personBySurname.get(surname);
-    if (person === undefined) {
-      personBySurname.set(surname, { name, titledName: TITLE_BOUNDARY_PATTERN.test(textBefore) ? text : name, role });
-    } else if (person && !person.name.endsWith(name) && !name.endsWith(person.name)) {
+  for (const surname of new Set(surnames)) {
+    const introductions = mentions.filter(
+      (mention) =>
+        mention.surname === surname && !mention.isSurnameOnly && mention.name.split(' ').length <= MAX_NAME_WORD_COUNT,
+    );
+    const first = introductions.find(({ name }) => name !== surname) ?? introductions[0];
+    const isUnique = first && introductions.every(({ name }) => name.endsWith(first.name) || first.name.endsWith(name));
+    if (!isUnique) {
       personBySurname.set(surname, null);
+      continue;
     }
+    const { name, role, text, textBefore } = first;
+    personBySurname.set(surname, { name, role, titledName: TITLE_BOUNDARY_PATTERN.test(textBefore) ? text : name });
   }
   return personBySurname;
 }
 
-const peopleByArticle = new WeakMap<ParsedArticle, Map<string, Person | null>>();
+const getPeople = memoize(indexPeople);
+
+export function isSurname(article: ParsedArticle, word: string): boolean {
+  return getPeople(article).has(word);
+}
 
 /** Returns the person whom `article` introduces with `surname`; null when there is none, or more than one. */
 export function findPerson(article: ParsedArticle, surname: string): Person | null {
-  const people = peopleByArticle.get(article) ?? indexPeople(article);
-  peopleByArticle.set(article, people);
-  return people.get(surname) ?? null;
+  return getPeople(article).get(surname) ?? null;
 }

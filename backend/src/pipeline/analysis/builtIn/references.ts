@@ -1,20 +1,22 @@
 import type { DraftClaim } from '../analysisDraft';
 import type { ArticleSentence } from '../text/parseArticle';
-import type { Sentence } from '../text/parseSentences';
+import { isVerb, type Sentence } from '../text/parseSentences';
 import { CONNECTIVE_PATTERN } from './isStandalone';
 import { findNames, findPerson } from './people';
 
 /** "The move" and its like stand for the previous sentence, whatever was said earlier. */
 const SUMMARIZING_NOUN_PATTERN =
-  /^(?:move|step|news|comment|remark|statement|announcement|development|revelation|incident|episode|issue|matter|situation|idea|figure|number|change|action|effort|claim|response|result|exchange|source|person|official|spokes\w+|group|pair|latter)$/;
+  /^(?:move|step|news|comment|remark|statement|announcement|development|revelation|incident|episode|issue|matter|situation|idea|figure|number|change|action|effort|claim|response|result|exchange|report|source|person|official|spokes\w+|group|pair|latter)$/;
+
+const COMPARISON_PATTERN = /\b(?:similar|then(?!-)|later(?! this)|eventually|again|instead(?! of)|the same(?!-))\b/;
 
 /**
  * Counts the phrases such as "the letter" whose noun is not in `knownTerms`. A phrase that goes on to say which one it
  * means, as "the head of the union" does, needs no earlier mention.
  */
-export function countUnknownReferences({ tokens }: Sentence, knownTerms: ReadonlySet<string>): number {
-  const verbIndex = tokens.findIndex(({ partOfSpeech }) => partOfSpeech === 'VERB' || partOfSpeech === 'AUX');
-  let count = 0;
+export function countUnknownReferences({ text, tokens }: Sentence, knownTerms: ReadonlySet<string>): number {
+  const verbIndex = tokens.findIndex(isVerb);
+  let count = COMPARISON_PATTERN.test(text) ? 1 : 0;
   tokens.forEach(({ lemma }, index) => {
     if (lemma !== 'the') return;
     const followingTokens = tokens.slice(index + 1);
@@ -35,7 +37,9 @@ export function countUnknownReferences({ tokens }: Sentence, knownTerms: Readonl
 export function toDraftClaim(sentence: ArticleSentence, precedingText: string): DraftClaim {
   let text = sentence.text
     .replace(CONNECTIVE_PATTERN, '')
-    .replace(/^([^“"‘,]*?)(?<!but|and) also\b|^([^“"‘,]*), (?:however|meanwhile),/, '$1$2');
+    .replace(/^([^“"‘]*?)(?<!but|and) also\b/, '$1')
+    .replace(/^([^“"‘]*?), (?:however|meanwhile|though)(?:,|(?=[:.]))/, '$1')
+    .replace(/^([^“"‘]*?) added that /, '$1 said that ');
   const mentions = findNames(text);
   for (const mention of mentions.toReversed()) {
     const isFirstMention = mentions.find(({ surname }) => surname === mention.surname) === mention;
@@ -45,11 +49,18 @@ export function toDraftClaim(sentence: ArticleSentence, precedingText: string): 
     if (!person || /["“‘]|\b(?:the|an?) $/i.test(textBefore)) continue;
     const textAfter = text.slice(mention.start + mention.text.length);
     const isSubject = /(?:^|, )$/.test(textBefore) && textAfter.startsWith(' ');
-    const introduction = person.role && !/\d/.test(person.role) ? `${person.name}, ${person.role},` : person.titledName;
+    const introduction = person.role ? `${person.name}, ${person.role},` : person.titledName;
     text = textBefore + (isSubject ? introduction : person.name) + textAfter;
   }
   return {
     text: text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase()).replace(/ ([,.])(?= |$)/g, '$1'),
     passages: [{ articleId: sentence.article.source.id, text: sentence.text }],
   };
+}
+
+/** Like `toDraftClaim`, for sentences that are read one after the other. */
+export function toDraftClaims(selection: { sentence: ArticleSentence }[]): DraftClaim[] {
+  const claims: DraftClaim[] = [];
+  for (const { sentence } of selection) claims.push(toDraftClaim(sentence, claims.map(({ text }) => text).join(' ')));
+  return claims;
 }

@@ -6,7 +6,7 @@ import type { ParsedStory } from '../text/parseStory';
 const MAX_CORE_ARTICLE_COUNT = 16;
 const MIN_COPY_SIMILARITY = 0.93;
 /** An article must resemble the others this much, relative to the most typical article. */
-const MIN_RELATIVE_TYPICALITY = 0.65;
+const MIN_RELATIVE_TYPICALITY = 0.55;
 
 /** Takes `count` items at even intervals, including the first and the last. */
 function sampleEvenly<Item>(items: Item[], count: number): Item[] {

@@ -4,20 +4,22 @@ import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import type { Sentence } from '../text/parseSentences';
 import { findQuotations } from '../text/quotations';
 import { hasConflictingAmount } from './hasConflictingAmount';
-import { matchWording, type WordingMatch } from './matchWording';
+import { countSharedCommonTerms, matchWording, type WordingMatch } from './matchWording';
 
-const MAX_OMITTED_SCORE = 0.29;
-const MIN_REPORTED_SCORE = 0.47;
+const MAX_OMITTED_SCORE = 0.365;
+const MIN_REPORTED_SCORE = 0.605;
 
 const CONTEXT_SENTENCE_COUNT = 2;
 const MIN_CONTEXT_TERM_COUNT = 4;
-const CONTEXT_WEIGHT = 0.3;
+const CONTEXT_WEIGHT = 1.5;
+/** For each word other than a name that the matched sentence shares, since a long claim is often told in part. */
+const SHARED_WORD_BONUS = 0.02;
 const SHARED_NUMBER_BONUS = 0.1;
 /** What one outlet opens with, the others seldom skip. */
 const LEAD_BONUS = 0.1;
 const LEAD_SENTENCE_COUNT = 3;
 const ABSENT_DETAIL_PENALTY = 0.05;
-const ABSENT_QUOTATION_PENALTY = 0.15;
+const ABSENT_QUOTATION_PENALTY = 0.25;
 const QUOTATION_RUN_WORD_COUNT = 4;
 
 /** A statement, and the sentence of an article that it was taken from. */
@@ -50,25 +52,43 @@ function isQuotationAbsent({ text }: Sentence, article: ParsedArticle): boolean 
   return !article.sentences.some((sentence) => runPattern.test(sentence.text));
 }
 
-/** Judges whether the text that was read of `article` states `claim`. */
-export function checkClaim({ sentence, origin }: Claim, article: ParsedArticle): ClaimCheck {
-  const listPresence = (partOfSpeech: PartOfSpeech) =>
-    sentence.tokens.flatMap(({ term, partOfSpeech: tokenPartOfSpeech }) =>
-      term && tokenPartOfSpeech === partOfSpeech ? [article.sentenceIndexesByTerm.has(term)] : [],
-    );
-  const numberPresence = listPresence('NUM');
+/** Returns whether `article` has each number, or each name, of `sentence`. */
+function listPresence({ tokens }: Sentence, partOfSpeech: PartOfSpeech, article: ParsedArticle): boolean[] {
+  return tokens
+    .filter((token) => token.term !== null && token.partOfSpeech === partOfSpeech)
+    .map(({ term }) => article.sentenceIndexesByTerm.has(term ?? ''));
+}
+
+/** Sums every sign that `article` touches on `claim`. */
+function scoreTraces({ sentence, origin }: Claim, article: ParsedArticle, match: WordingMatch): number {
+  const isLead = origin.proseIndex !== null && origin.proseIndex < LEAD_SENTENCE_COUNT;
+  return (
+    match.share * (1 + CONTEXT_WEIGHT * computeContextShare(origin, article)) +
+    SHARED_WORD_BONUS * countSharedCommonTerms(sentence, match.sentence) +
+    (listPresence(sentence, 'NUM', article).includes(true) ? SHARED_NUMBER_BONUS : 0) +
+    (isLead ? LEAD_BONUS : 0)
+  );
+}
+
+function scoreAbsentDetails(sentence: Sentence, article: ParsedArticle): number {
+  const numberPresence = listPresence(sentence, 'NUM', article);
+  return (
+    (numberPresence.length > 0 && !numberPresence.includes(true) ? ABSENT_DETAIL_PENALTY : 0) +
+    (listPresence(sentence, 'PROPN', article).includes(false) ? ABSENT_DETAIL_PENALTY : 0) +
+    (isQuotationAbsent(sentence, article) ? ABSENT_QUOTATION_PENALTY : 0)
+  );
+}
+
+/** Judges whether the text that was read of `article` states `claim`. An absent detail counts only against `reported`. */
+export function checkClaim(claim: Claim, article: ParsedArticle): ClaimCheck {
+  const { sentence } = claim;
   const match = matchWording(sentence, article);
-
-  // Any trace of the claim rules out `omitted`.
-  let score = (match?.share ?? 0) + CONTEXT_WEIGHT * computeContextShare(origin, article);
-  if (numberPresence.includes(true)) score += SHARED_NUMBER_BONUS;
+  const score = match ? scoreTraces(claim, article, match) : 0;
   if (!match || score <= MAX_OMITTED_SCORE) return { status: article.isFullyRead ? 'omitted' : 'unverified' };
+  if (score < MIN_REPORTED_SCORE) return { status: 'unverified' };
 
-  // `reported` also needs the claim's details.
-  if (origin.proseIndex !== null && origin.proseIndex < LEAD_SENTENCE_COUNT) score += LEAD_BONUS;
-  if (numberPresence.length > 0 && !numberPresence.includes(true)) score -= ABSENT_DETAIL_PENALTY;
-  if (listPresence('PROPN').includes(false)) score -= ABSENT_DETAIL_PENALTY;
-  if (score >= MIN_REPORTED_SCORE && isQuotationAbsent(sentence, article)) score -= ABSENT_QUOTATION_PENALTY;
-  const isReported = score >= MIN_REPORTED_SCORE && !hasConflictingAmount(sentence, match.sentence);
+  const isReported =
+    score - scoreAbsentDetails(sentence, article) >= MIN_REPORTED_SCORE &&
+    !hasConflictingAmount(sentence, match.sentence);
   return isReported ? { status: 'reported', ...match } : { status: 'unverified' };
 }

@@ -1,22 +1,15 @@
+import { memoize } from '../text/memoize';
 import type { ParsedArticle } from '../text/parseArticle';
 
-const similarityCache = new WeakMap<ParsedArticle, Map<ParsedArticle, number>>();
-
-function computeDotProduct(first: ParsedArticle, second: ParsedArticle): number {
-  const productByArticle = similarityCache.get(first) ?? new Map<ParsedArticle, number>();
-  similarityCache.set(first, productByArticle);
-  let product = productByArticle.get(second);
-  if (product !== undefined) return product;
-  product = 0;
-  for (const [term, { length }] of first.sentenceIndexesByTerm) {
-    product += length * (second.sentenceIndexesByTerm.get(term)?.length ?? 0);
-  }
-  productByArticle.set(second, product);
-  return product;
-}
+const getUnitVector = memoize(({ sentenceIndexesByTerm }: ParsedArticle) => {
+  const norm = Math.hypot(...[...sentenceIndexesByTerm.values()].map(({ length }) => length));
+  return new Map([...sentenceIndexesByTerm].map(([term, { length }]) => [term, length / norm]));
+});
 
 /** The cosine similarity of the articles' term counts, from 0 to 1. */
 export function computeSimilarity(first: ParsedArticle, second: ParsedArticle): number {
-  const normProduct = Math.sqrt(computeDotProduct(first, first) * computeDotProduct(second, second));
-  return normProduct === 0 ? 0 : computeDotProduct(first, second) / normProduct;
+  const secondVector = getUnitVector(second);
+  let similarity = 0;
+  getUnitVector(first).forEach((weight, term) => (similarity += weight * (secondVector.get(term) ?? 0)));
+  return similarity;
 }

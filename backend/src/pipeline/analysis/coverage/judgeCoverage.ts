@@ -3,20 +3,14 @@ import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import type { ParsedOutlet } from '../text/parseStory';
 import { checkClaim, type Claim } from './checkClaim';
 import { computeSimilarity } from './computeSimilarity';
-import type { WordingMatch } from './matchWording';
+import { isClearMatch, type WordingMatch } from './matchWording';
 
 /** Below this, an article is about another side of the story, and had no reason to mention the claim. */
 const MIN_SAME_SUBJECT_SIMILARITY = 0.3;
-const CLEAR_MATCH_SHARE = 0.45;
 const MAX_ALTERNATIVE_WORDING_COUNT = 3;
 
 export type Verdict =
   Exclude<OutletCoverage, { status: 'reported' }> | ({ status: 'reported'; outletId: string } & WordingMatch);
-
-/** True when a reader can see the claim in the matched sentence. */
-export function isClearMatch({ share }: WordingMatch): boolean {
-  return share >= CLEAR_MATCH_SHARE;
-}
 
 /** Returns the closest sentence of any of `articles` that report `claim`, or null. */
 export function findReport(claim: Claim, articles: ParsedArticle[]): WordingMatch | null {
@@ -66,7 +60,7 @@ export function judgeCoverage(claim: Claim, outlets: ParsedOutlet[]): Verdict[] 
   );
   // An outlet that matches another outlet's wording of the claim is not accused either.
   const otherWordings = matches
-    .filter((match) => match.sentence !== claim.origin && isClearMatch(match))
+    .filter((match) => match.sentence !== claim.origin && isClearMatch(claim.sentence, match))
     .slice(0, MAX_ALTERNATIVE_WORDING_COUNT)
     .map(({ sentence }) => sentence);
 

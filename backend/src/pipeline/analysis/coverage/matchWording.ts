@@ -1,4 +1,5 @@
 import type { PartOfSpeech } from 'wink-nlp';
+import { memoize } from '../text/memoize';
 import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import type { Sentence } from '../text/parseSentences';
 
@@ -12,6 +13,9 @@ const SMOOTHING_WEIGHT = 1;
 const ADJACENT_TERM_CREDIT = 0.7;
 const DISTANT_TERM_CREDIT = 0.2;
 
+const MIN_CLEAR_SHARE = 0.38;
+const MIN_CLEAR_COMMON_TERM_COUNT = 3;
+
 export interface WordingMatch {
   /** The sentence of the article that comes closest to the claim. */
   sentence: ArticleSentence;
@@ -19,40 +23,61 @@ export interface WordingMatch {
   share: number;
 }
 
-function weighTerms({ tokens }: Sentence, { sentenceIndexesByTerm }: ParsedArticle): Map<string, number> {
-  const weightByTerm = new Map<string, number>();
+const weighTerms = memoize(({ tokens }: Sentence) => {
+  const weightedTerms: { term: string; weight: number }[] = [];
   tokens.forEach(({ term, partOfSpeech }, index) => {
-    if (term === null || weightByTerm.has(term)) return;
+    if (term === null || weightedTerms.some((other) => other.term === term)) return;
     const positionWeight = 1 - (LAST_TERM_DISCOUNT * index) / tokens.length;
-    const recurrence = (sentenceIndexesByTerm.get(term)?.length ?? 1) ** RECURRENCE_EXPONENT;
-    weightByTerm.set(term, ((WEIGHT_BY_PART_OF_SPEECH[partOfSpeech] ?? 1) * positionWeight) / recurrence);
+    weightedTerms.push({ term, weight: (WEIGHT_BY_PART_OF_SPEECH[partOfSpeech] ?? 1) * positionWeight });
   });
-  return weightByTerm;
-}
+  return weightedTerms;
+});
 
-/** Finds where `article` comes closest to the wording of `claim`; null when they share no term. */
-export function matchWording(claim: Sentence, article: ParsedArticle): WordingMatch | null {
-  const { sentences, sentenceIndexesByTerm } = article;
+function computeMatch(claim: Sentence, { sentences, sentenceIndexesByTerm }: ParsedArticle): WordingMatch | null {
   // What each sentence gains over `distantWeight`, which all of them have.
-  const gains = new Float64Array(sentences.length);
+  const gains = new Array<number>(sentences.length).fill(0);
   const addGain = (index: number, gain: number) => (gains[index] = (gains[index] ?? 0) + gain);
   let distantWeight = 0;
   let totalWeight = SMOOTHING_WEIGHT;
-  for (const [term, weight] of weighTerms(claim, article)) {
-    totalWeight += weight;
+  for (const { term, weight: baseWeight } of weighTerms(claim)) {
     const indexes = sentenceIndexesByTerm.get(term);
+    const weight = indexes ? baseWeight / indexes.length ** RECURRENCE_EXPONENT : baseWeight;
+    totalWeight += weight;
     if (!indexes) continue;
     distantWeight += weight * DISTANT_TERM_CREDIT;
-    let previousIndex = -Infinity;
-    for (const index of indexes) {
+    const adjacentGain = weight * (ADJACENT_TERM_CREDIT - DISTANT_TERM_CREDIT);
+    indexes.forEach((index, rank) => {
       addGain(index, weight * (1 - DISTANT_TERM_CREDIT));
-      const adjacentGain = weight * (ADJACENT_TERM_CREDIT - DISTANT_TERM_CREDIT);
-      if (index > 0 && index - previousIndex > 2) addGain(index - 1, adjacentGain);
-      if (sentences[index + 1]?.terms.has(term) === false) addGain(index + 1, adjacentGain);
-      previousIndex = index;
-    }
+      // A neighbour is credited once, and only when it lacks the term itself.
+      if (index > 0 && (rank === 0 || (indexes[rank - 1] ?? 0) < index - 2)) addGain(index - 1, adjacentGain);
+      if (index + 1 < sentences.length && indexes[rank + 1] !== index + 1) addGain(index + 1, adjacentGain);
+    });
   }
   const bestGain = Math.max(...gains);
   const sentence = sentences[gains.indexOf(bestGain)];
   return sentence && bestGain > 0 ? { sentence, share: (distantWeight + bestGain) / totalWeight } : null;
+}
+
+const getMatchCache = memoize<Sentence, Map<ParsedArticle, WordingMatch | null>>(() => new Map());
+
+/** Finds where `article` comes closest to the wording of `claim`; null when they share no term. */
+export function matchWording(claim: Sentence, article: ParsedArticle): WordingMatch | null {
+  const matchByArticle = getMatchCache(claim);
+  if (!matchByArticle.has(article)) matchByArticle.set(article, computeMatch(claim, article));
+  return matchByArticle.get(article) ?? null;
+}
+
+/** Counts the words of `claim`, other than names, that `sentence` has too. */
+export function countSharedCommonTerms(claim: Sentence, sentence: Sentence): number {
+  return claim.tokens.filter(({ term, partOfSpeech }) => term && partOfSpeech !== 'PROPN' && sentence.terms.has(term))
+    .length;
+}
+
+/** True when a reader can see `claim` in the matched sentence, which shared names alone do not achieve. */
+export function isClearMatch(claim: Sentence, { sentence, share }: WordingMatch): boolean {
+  if (share < MIN_CLEAR_SHARE) return false;
+  return (
+    countSharedCommonTerms(claim, sentence) >=
+    Math.min(MIN_CLEAR_COMMON_TERM_COUNT, countSharedCommonTerms(claim, claim) / 2)
+  );
 }

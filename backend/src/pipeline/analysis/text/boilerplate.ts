@@ -3,6 +3,8 @@ const DATELINE_PATTERNS = [
   /^(?:\p{Lu}[\p{L}.,/' ]{0,40}(?: \d{1,2})? )?\(\p{Lu}[\p{L}. ]{1,25}\) ?(?:[-–—]+ ?|(?=[\p{Lu}"“]))/u,
   // "PORT ALDERN, Maine — " and "NEW DELHI: "
   /^\p{Lu}{3}[\p{Lu}./' ]{0,30}(?:, [\p{L}. ]{2,25}\d{0,2})?(?: ?[–—] ?| ?--+ ?| - |: )(?=[\p{Lu}"“])/u,
+  // "Geneva [Switzerland], March 21 : "
+  /^\p{Lu}[\p{L} [\]]{2,40}, \p{Lu}\p{Ll}{2,8}\.? \d{1,2}(?: \(\w+\))? ?: /u,
   // List bullets
   /^[-–—•*·]+ ?/,
 ];

@@ -1,12 +1,11 @@
 import { type Amount, findAmounts } from './amounts';
+import { memoize } from './memoize';
 import type { Sentence, Token } from './parseSentences';
 
 export interface Quantity extends Amount {
   /** The noun phrase that follows the amount, such as "cargo ships"; it can be empty. */
   nounTokens: Token[];
 }
-
-const quantitiesBySentence = new WeakMap<Sentence, Quantity[]>();
 
 function readNounPhrase(tokens: Token[], offset: number): Token[] {
   const followingTokens = tokens.filter(({ start }) => start >= offset);
@@ -22,13 +21,8 @@ function readNounPhrase(tokens: Token[], offset: number): Token[] {
 }
 
 /** Returns the amounts in `sentence`, each with what it counts. */
-export function findQuantities(sentence: Sentence): Quantity[] {
-  const quantities =
-    quantitiesBySentence.get(sentence) ??
-    findAmounts(sentence.text).map((amount) => ({
-      ...amount,
-      nounTokens: readNounPhrase(sentence.tokens, amount.end),
-    }));
-  quantitiesBySentence.set(sentence, quantities);
-  return quantities;
-}
+export const findQuantities = memoize(({ text, tokens }: Sentence): Quantity[] =>
+  tokens.some(({ partOfSpeech }) => partOfSpeech === 'NUM')
+    ? findAmounts(text).map((amount) => ({ ...amount, nounTokens: readNounPhrase(tokens, amount.end) }))
+    : [],
+);

@@ -10,7 +10,7 @@ import {
   type Sentence,
   type Token,
 } from './parseSentences';
-import { findQuotations } from './quotations';
+import { findQuotations, foldPunctuation } from './quotations';
 
 /** A longer body is cut, and then counts as partly read. */
 const MAX_BODY_LENGTH = 60_000;
@@ -44,6 +44,7 @@ export interface ParsedArticle {
 
 /** Returns the tokens of `sentence` that are outside quotation marks. */
 export function getNarrationTokens({ tokens, start, paragraph }: ArticleSentence): Token[] {
+  if (paragraph.quotations.length === 0) return tokens;
   return tokens.filter((token) =>
     paragraph.quotations.every((range) => start + token.start < range.start || start + token.start >= range.end),
   );
@@ -52,36 +53,30 @@ export function getNarrationTokens({ tokens, start, paragraph }: ArticleSentence
 function appendParagraph(article: ParsedArticle, text: string, sentences: Sentence[], canBeProse: boolean): void {
   const paragraph = { text, quotations: findQuotations(text) };
   for (const sentence of sentences) {
+    const { start, tokens, terms } = sentence;
     const isProse = canBeProse && COMPLETE_SENTENCE_PATTERN.test(sentence.text);
     const index = article.sentences.length;
-    const articleSentence = {
-      ...sentence,
-      article,
-      paragraph,
-      index,
-      proseIndex: isProse ? article.prose.length : null,
-    };
+    const proseIndex = isProse ? article.prose.length : null;
+    const articleSentence = { text: sentence.text, start, tokens, terms, article, paragraph, index, proseIndex };
     article.sentences.push(articleSentence);
     if (isProse) article.prose.push(articleSentence);
-    for (const term of sentence.terms) {
-      const indexes = article.sentenceIndexesByTerm.get(term) ?? [];
-      indexes.push(index);
-      article.sentenceIndexesByTerm.set(term, indexes);
+    for (const term of terms) {
+      const indexes = article.sentenceIndexesByTerm.get(term);
+      if (indexes) indexes.push(index);
+      else article.sentenceIndexesByTerm.set(term, [index]);
     }
   }
 }
 
-function appendText(article: ParsedArticle, text: string, canBeProse: boolean): void {
-  for (const line of text.split('\n')) {
-    const paragraph = removeDateline(normalizeWhitespace(line));
-    if (paragraph !== '')
-      appendParagraph(article, paragraph, parseSentences(paragraph), canBeProse && !isBoilerplate(paragraph));
-  }
+function splitParagraphs(text: string): string[] {
+  return text
+    .split('\n')
+    .map((line) => removeDateline(normalizeWhitespace(line)))
+    .filter((paragraph) => paragraph !== '');
 }
 
 export function parseArticle(source: SourceArticle): ParsedArticle {
   const body = source.body ?? '';
-  const description = source.description ?? '';
   const article: ParsedArticle = {
     source,
     sentences: [],
@@ -93,10 +88,18 @@ export function parseArticle(source: SourceArticle): ParsedArticle {
   };
   const title = parseClaim(source.title);
   appendParagraph(article, title.text, [title], false);
-  // The description stands in for the lead of a body that was not read in full.
-  if (!article.isFullyRead) appendText(article, description, true);
-  appendText(article, body.slice(0, MAX_BODY_LENGTH), true);
-  if (article.isFullyRead) appendText(article, description, false);
+  const bodyParagraphs = splitParagraphs(body.slice(0, MAX_BODY_LENGTH));
+  const bodyText = foldPunctuation(bodyParagraphs.join(' '));
+  // A description is either a standfirst, which precedes the body, or the body's own opening.
+  for (const paragraph of splitParagraphs(source.description ?? '')) {
+    const sentences = parseSentences(paragraph).filter(
+      ({ text }) => !bodyText.includes(foldPunctuation(text).replace(/(?:\.+|…)$/, '')),
+    );
+    appendParagraph(article, paragraph, sentences, !isBoilerplate(paragraph));
+  }
+  for (const paragraph of bodyParagraphs) {
+    appendParagraph(article, paragraph, parseSentences(paragraph), !isBoilerplate(paragraph));
+  }
   article.isOpinion = isOpinion(source, article.prose.flatMap(getNarrationTokens));
   return article;
 }

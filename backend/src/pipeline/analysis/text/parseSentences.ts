@@ -9,6 +9,10 @@ const { its } = nlp;
 const ABBREVIATION_PATTERN =
   /(?:(?:^|[ -])[A-Z]|\b(?:Mrs?|Ms|Dr|Prof|Sens?|Reps?|Govs?|Gen|Lt|Col|Maj|Sgt|Capt|Adm|Rev|St|Mt|No|vs?))\. $/;
 const MAX_ABBREVIATION_LENGTH = 8;
+/** The tokenizer takes quadratic time on a long run without a space. */
+const OVERLONG_WORD_PATTERN = /\S{100,}/g;
+/** The tokenizer remembers new words, so whether it splits off a possessive would depend on what it has read before. */
+const POSSESSIVE_START_PATTERN = /(?<=[\p{L}\d.])(?=['’]s\b)/gu;
 
 /** The offsets are into the text of the token's sentence. */
 export interface Token extends TextRange {
@@ -26,6 +30,9 @@ export interface Sentence {
   terms: Set<string>;
 }
 
+export const isNoun = ({ partOfSpeech }: Token) => partOfSpeech === 'NOUN' || partOfSpeech === 'PROPN';
+export const isVerb = ({ partOfSpeech }: Token) => partOfSpeech === 'VERB' || partOfSpeech === 'AUX';
+
 export function normalizeWhitespace(text: string): string {
   return text
     .replace(/[\u200B\uFEFF\u00AD]/g, '')
@@ -33,11 +40,17 @@ export function normalizeWhitespace(text: string): string {
     .trim();
 }
 
-function createSentence(paragraph: string, paragraphTokens: Token[]): Sentence {
-  const start = paragraphTokens[0]?.start ?? 0;
-  const tokens = paragraphTokens.map((token) => ({ ...token, start: token.start - start, end: token.end - start }));
-  const terms = new Set(tokens.map(({ term }) => term).filter((term) => term !== null));
-  return { text: paragraph.slice(start, paragraphTokens.at(-1)?.end), start, tokens, terms };
+/** Takes over `tokens`, whose offsets are into `paragraph`. */
+function createSentence(paragraph: string, tokens: Token[]): Sentence {
+  const start = tokens[0]?.start ?? 0;
+  const text = paragraph.slice(start, tokens.at(-1)?.end);
+  const terms = new Set<string>();
+  for (const token of tokens) {
+    token.start -= start;
+    token.end -= start;
+    if (token.term !== null) terms.add(token.term);
+  }
+  return { text, start, tokens, terms };
 }
 
 /** The model also ends a sentence after an initial or a rarer abbreviation, and inside `"Why?" he asked.` */
@@ -50,39 +63,40 @@ function isSentenceStart(paragraph: string, offset: number): boolean {
   );
 }
 
+function tagParagraph(paragraph: string): { tokens: Token[]; sentenceStartIndexes: number[] } {
+  const document = nlp.readDoc(paragraph.replace(OVERLONG_WORD_PATTERN, ' ').replace(POSSESSIVE_START_PATTERN, ' '));
+  const documentTokens = document.tokens();
+  const lemmas = documentTokens.out(its.lemma as ItsFunction<string>);
+  const partsOfSpeech = documentTokens.out(its.pos) as PartOfSpeech[];
+  let offset = 0;
+  const tokens = documentTokens.out().map((text, index): Token => {
+    const start = Math.max(offset, paragraph.indexOf(text, offset));
+    offset = start + text.length;
+    const lemma = (lemmas[index] ?? text).toLowerCase();
+    const partOfSpeech = partsOfSpeech[index] ?? 'X';
+    return { text, start, end: offset, lemma, partOfSpeech, term: getTerm(text, lemma, partOfSpeech) };
+  });
+  const spans = tokens.length > 0 ? (document.sentences().out(its.span) as number[][]) : [];
+  return { tokens, sentenceStartIndexes: spans.map(([startIndex = 0]) => startIndex) };
+}
+
 /** Splits `paragraph`, whose whitespace must be normalized, into sentences of tagged tokens. */
 export function parseSentences(paragraph: string): Sentence[] {
-  const document = nlp.readDoc(paragraph);
-  const lemmas = document.tokens().out(its.lemma as ItsFunction<string>);
-  const partsOfSpeech = document.tokens().out(its.pos) as PartOfSpeech[];
-  let offset = 0;
-  const tokens = document
-    .tokens()
-    .out()
-    .map((text, index): Token => {
-      const start = Math.max(offset, paragraph.indexOf(text, offset));
-      offset = start + text.length;
-      const lemma = (lemmas[index] ?? text).toLowerCase();
-      const partOfSpeech = partsOfSpeech[index] ?? 'X';
-      return { text, start, end: offset, lemma, partOfSpeech, term: getTerm(text, lemma, partOfSpeech) };
-    });
-  if (tokens.length === 0) return [];
-
-  const startIndexes = (document.sentences().out(its.span) as number[][])
-    .map(([startIndex = 0]) => startIndex)
-    .filter((startIndex) => startIndex === 0 || isSentenceStart(paragraph, tokens[startIndex]?.start ?? 0));
+  const { tokens, sentenceStartIndexes } = tagParagraph(paragraph);
+  const startIndexes = sentenceStartIndexes.filter(
+    (index) => index === 0 || isSentenceStart(paragraph, tokens[index]?.start ?? 0),
+  );
   return startIndexes.map((startIndex, index) =>
     createSentence(paragraph, tokens.slice(startIndex, startIndexes[index + 1])),
   );
 }
 
-/** Parses `text` as one sentence, wherever its full stops are. */
-export function parseClaim(text: string): Sentence {
+/** Parses `text` as one sentence, wherever its full stops are. A sentence of `parsed` with that text is reused. */
+export function parseClaim(text: string, parsed: Sentence[] = []): Sentence {
   const paragraph = normalizeWhitespace(text);
-  const tokens = parseSentences(paragraph).flatMap(({ start, tokens }) =>
-    tokens.map((token) => ({ ...token, start: token.start + start, end: token.end + start })),
+  return (
+    parsed.find((sentence) => sentence.text === paragraph) ?? createSentence(paragraph, tagParagraph(paragraph).tokens)
   );
-  return createSentence(paragraph, tokens);
 }
 
 export function countWords(text: string): number {

@@ -1,4 +1,5 @@
 import type { SourceArticle } from '../analyzer';
+import { memoize } from './memoize';
 import { parseArticle, type ParsedArticle } from './parseArticle';
 
 export interface ParsedOutlet {
@@ -15,16 +16,13 @@ export interface ParsedStory {
 }
 
 // Parsing is most of the cost of an analysis, and the analyser and the verifier receive the same objects.
-const parsedArticleBySource = new WeakMap<SourceArticle, ParsedArticle>();
+const getParsedArticle = memoize(parseArticle);
 
 export function parseStory(sources: SourceArticle[]): ParsedStory {
-  const articles = sources
-    .toSorted((first, second) => first.publishedAt - second.publishedAt)
-    .map((source) => parsedArticleBySource.get(source) ?? parseArticle(source));
+  const articles = sources.toSorted((first, second) => first.publishedAt - second.publishedAt).map(getParsedArticle);
 
   const outletById = new Map<string, ParsedOutlet>();
   for (const article of articles) {
-    parsedArticleBySource.set(article.source, article);
     const id = article.source.outletId;
     const outlet = outletById.get(id);
     if (outlet) outlet.articles.push(article);

@@ -21,13 +21,26 @@ const groupTermByStem = new Map(
   }),
 );
 
-/** Returns the key that a word shares with its inflections and synonyms, or null for a word without content. */
-export function getTerm(text: string, lemma: string, partOfSpeech: PartOfSpeech): string | null {
+const MAX_CACHED_LEMMA_COUNT = 50_000;
+const termByLemma = new Map<string, string | null>();
+
+function computeTerm(lemma: string): string | null {
   if (FILLER_LEMMAS.has(lemma)) return null;
-  if (text === 'US') return groupTermByStem.get('u.s.') ?? null;
-  if (text !== '%' && !CONTENT_PARTS_OF_SPEECH.has(partOfSpeech)) return null;
-  const number = parseNumber(text);
+  const number = parseNumber(lemma);
   if (number !== null) return String(number);
   const stem = stemmer(lemma);
   return groupTermByStem.get(stem) ?? (/\p{L}./u.test(stem) ? stem : null);
+}
+
+/** Returns the key that a word shares with its inflections and synonyms, or null for a word without content. */
+export function getTerm(text: string, lemma: string, partOfSpeech: PartOfSpeech): string | null {
+  if (text === 'US') return computeTerm('u.s.');
+  if (text !== '%' && !CONTENT_PARTS_OF_SPEECH.has(partOfSpeech)) return null;
+  let term = termByLemma.get(lemma);
+  if (term === undefined) {
+    if (termByLemma.size === MAX_CACHED_LEMMA_COUNT) termByLemma.clear();
+    term = computeTerm(lemma);
+    termByLemma.set(lemma, term);
+  }
+  return term;
 }

@@ -1,22 +1,32 @@
-import type { Passage, TextRange } from '@elsesaid/domain';
+import { type Passage, splitSearchWords, type TextRange } from '@elsesaid/domain';
 import type { DraftPassage } from '../analysisDraft';
+import { removeDateline } from '../text/boilerplate';
+import { memoize } from '../text/memoize';
 import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import { normalizeWhitespace, type Sentence } from '../text/parseSentences';
 import type { ParsedStory } from '../text/parseStory';
 import { foldPunctuation } from '../text/quotations';
-import { removeDateline } from '../text/boilerplate';
 
 /** With `MAX_PASSAGE_LENGTH`, this keeps a story with hundreds of outlets within Firestore's document limit. */
 export const MAX_PASSAGE_COUNT = 6;
 export const MAX_PASSAGE_LENGTH = 600;
 const MAX_HIGHLIGHT_GAP_TOKEN_COUNT = 2;
 
+const getFoldedText = memoize(({ sentences }: ParsedArticle) =>
+  foldPunctuation(sentences.map(({ text }) => text).join(' ')),
+);
+const getWords = memoize((article: ParsedArticle) => new Set(splitSearchWords(getFoldedText(article))));
+
+/** True when each word of `text` is a word of `article`, in any case. */
+export function hasEveryWord(article: ParsedArticle, text: string): boolean {
+  return splitSearchWords(text).every((word) => getWords(article).has(word));
+}
+
 /** Returns the sentences of `article` that contain `text`, ignoring only the style of whitespace and punctuation. */
 export function locateText(article: ParsedArticle, text: string): ArticleSentence[] {
   const foldedText = foldPunctuation(removeDateline(normalizeWhitespace(text)));
   if (foldedText === '') return [];
-  const articleText = foldPunctuation(article.sentences.map((sentence) => sentence.text).join(' '));
-  const start = articleText.indexOf(foldedText);
+  const start = getFoldedText(article).indexOf(foldedText);
   if (start === -1) return [];
   let offset = 0;
   return article.sentences.filter((sentence) => {

@@ -5,7 +5,7 @@ import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import { computeTermShare, parseClaim, type Sentence } from '../text/parseSentences';
 import type { ParsedStory } from '../text/parseStory';
 import { findQuotations } from '../text/quotations';
-import { locatePassages, locateText, MAX_PASSAGE_LENGTH } from './passages';
+import { hasEveryWord, locatePassages, locateText, MAX_PASSAGE_LENGTH } from './passages';
 
 const MIN_SUPPORTED_TERM_SHARE = 0.5;
 const NEGATION_PATTERN = /^(?:not|no|never|none|nobody|nothing|neither|nor|without)$/;
@@ -18,10 +18,7 @@ export function hasOnlyKnownNames({ tokens }: Sentence, articles: ParsedArticle[
     const isCommonWord = index === 0 && partOfSpeech !== 'PROPN';
     if (isCommonWord && (term === null || articles.some((article) => article.sentenceIndexesByTerm.has(term))))
       return true;
-    const word = text.toLowerCase();
-    return articles.some(({ sentences }) =>
-      sentences.some((sentence) => sentence.tokens.some((token) => token.text.toLowerCase() === word)),
-    );
+    return articles.some((article) => hasEveryWord(article, text));
   });
 }
 
@@ -60,8 +57,9 @@ export interface VerifiedClaim extends Claim {
 /** Returns null unless the passages of `draft` exist and bear out its wording, names, numbers and quotations. */
 export function verifyClaim(draft: DraftClaim, story: ParsedStory): VerifiedClaim | null {
   if (draft.text.length > MAX_PASSAGE_LENGTH) return null;
-  const sentence = parseClaim(draft.text);
-  const citedSentences = locatePassages(draft.passages, story)
+  const locatedSentences = locatePassages(draft.passages, story);
+  const sentence = parseClaim(draft.text, locatedSentences);
+  const citedSentences = locatedSentences
     .filter((cited) => computeTermShare(sentence, cited.terms) > 0)
     .sort((first, second) => computeTermShare(sentence, second.terms) - computeTermShare(sentence, first.terms));
   const [origin] = citedSentences;

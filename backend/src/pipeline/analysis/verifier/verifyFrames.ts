@@ -4,6 +4,7 @@ import type { ParsedArticle } from '../text/parseArticle';
 import { normalizeWhitespace } from '../text/parseSentences';
 import type { ParsedStory } from '../text/parseStory';
 import { foldPunctuation } from '../text/quotations';
+import { hasEveryWord } from './passages';
 
 const MAX_QUOTE_LENGTH = 400;
 const MAX_SPEAKER_LENGTH = 120;
@@ -12,12 +13,11 @@ const SPEAKER_PARAGRAPH_DISTANCE = 2;
 
 type Quote = Pick<OutletFrame, 'quote' | 'speaker'>;
 
-function isSpeakerNamed(speaker: string, articleText: string, nearbyText: string): boolean {
-  const articleWords = new Set(splitSearchWords(articleText));
+function isSpeakerNamed(speaker: string, article: ParsedArticle, nearbyText: string): boolean {
   const lastNameWord = splitSearchWords(speaker.split(',')[0] ?? '').at(-1) ?? '';
   return (
     speaker.length <= MAX_SPEAKER_LENGTH &&
-    splitSearchWords(speaker).every((word) => articleWords.has(word)) &&
+    hasEveryWord(article, speaker) &&
     splitSearchWords(nearbyText).includes(lastNameWord)
   );
 }
@@ -34,7 +34,7 @@ function verifyQuote(draft: Quote, article: ParsedArticle): Quote {
       const offset = foldPunctuation(text.slice(start, end)).indexOf(draftText);
       if (offset === -1) return [];
       const nearbyText = paragraphTexts.slice(Math.max(0, index - SPEAKER_PARAGRAPH_DISTANCE), index + 1).join(' ');
-      const isNamed = draft.speaker !== null && isSpeakerNamed(draft.speaker, paragraphTexts.join(' '), nearbyText);
+      const isNamed = draft.speaker !== null && isSpeakerNamed(draft.speaker, article, nearbyText);
       return [
         {
           quote: text.slice(start + offset, start + offset + draftText.length),

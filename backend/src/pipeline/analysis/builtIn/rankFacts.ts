@@ -1,0 +1,72 @@
+import { findQuantities } from '../text/findQuantities';
+import type { ParsedArticle } from '../text/parseArticle';
+import { countWords, parseClaim, type Sentence } from '../text/parseSentences';
+import { type Candidate, getProminence } from './listCandidates';
+import { countUnknownReferences } from './references';
+
+const MAX_FACT_WORD_COUNT = 42;
+const IDEAL_FACT_WORD_COUNT = 22;
+const LEAD_SENTENCE_COUNT = 3;
+const MIN_SCORE = 0.2;
+const FACTORS = { confirmed: 2, amount: 1.4, consequence: 1.5, quotation: 0.7, unknownReference: 0.6 };
+
+/** A guess or a demand is not a fact that another outlet should have carried. */
+const NON_FACT_PATTERN =
+  /\b(?:could|might|may|perhaps|likely|unlikely|seem(?:s|ed)?|appear(?:s|ed)? to|unclear|not (?:yet |immediately )?(?:clear|known)|remains to be|should|must)\b/;
+/** Harm, blame, money and official acts change how a reader judges a story. Synonyms count too. */
+const CONSEQUENCE_TERMS = parseClaim(
+  `the deaths, the injuries, the hospital, the damage, the failure, the warning, the error, the violation, the penalty, he was fined,
+  the investigation, the inspection, the lawsuit, the arrest, the indictment, the conviction, the accusation, the denial, the admission,
+  the resignation, the ban, the vote, the cost, the subsidy, the donation, the funding, the debt, the layoffs, the unemployment, the poll,
+  the evidence, the documents, the memo, the records`,
+).terms;
+
+/** Returns the terms that a reader of the story knows: those in the opening of at least half of `articles`. */
+function collectSubjectTerms(articles: ParsedArticle[]): Set<string> {
+  const openings = articles.map(
+    ({ sentences, prose }) =>
+      new Set([...sentences.slice(0, 1), ...prose.slice(0, LEAD_SENTENCE_COUNT)].flatMap(({ terms }) => [...terms])),
+  );
+  const terms = new Set(openings.flatMap((opening) => [...opening]));
+  return new Set(
+    [...terms].filter((term) => openings.filter((opening) => opening.has(term)).length >= articles.length / 2),
+  );
+}
+
+const countTermsIn = ({ terms }: Sentence, otherTerms: Set<string>) =>
+  [...terms].filter((term) => otherTerms.has(term)).length;
+
+function scoreFact({ sentence, confirmations, importance }: Candidate, subjectTerms: Set<string>): number {
+  const wordCount = countWords(sentence.text);
+  if (wordCount > MAX_FACT_WORD_COUNT || NON_FACT_PATTERN.test(sentence.text)) return 0;
+  const isConfirmed = confirmations.length > 0;
+  const hasAmount = findQuantities(sentence).some(({ text }) => !/^one$/i.test(text));
+  const hasConsequence = countTermsIn(sentence, CONSEQUENCE_TERMS) > 0;
+  const hasName = sentence.tokens.some(
+    ({ partOfSpeech, term }, index) => index > 0 && partOfSpeech === 'PROPN' && term,
+  );
+  // One report's word is enough only for a statement that is concrete in two ways, and about the story's subject.
+  const concreteness = [hasAmount, hasConsequence, hasName].filter(Boolean).length;
+  if (concreteness < (isConfirmed ? 1 : 2) || (!isConfirmed && countTermsIn(sentence, subjectTerms) === 0)) return 0;
+
+  const prominence = Math.max(...[sentence, ...confirmations].map(getProminence));
+  return (
+    ((importance + prominence) / 2) *
+    (isConfirmed ? FACTORS.confirmed : 1) *
+    (hasAmount ? FACTORS.amount : 1) *
+    (hasConsequence ? FACTORS.consequence : 1) *
+    (/["“]/.test(sentence.text) ? FACTORS.quotation : 1) *
+    FACTORS.unknownReference ** countUnknownReferences(sentence, subjectTerms) *
+    Math.sqrt(Math.min(1, IDEAL_FACT_WORD_COUNT / wordCount))
+  );
+}
+
+/** Returns the candidates that state a concrete fact, the most important first. */
+export function rankFacts(candidates: Candidate[], articles: ParsedArticle[]): Candidate[] {
+  const subjectTerms = collectSubjectTerms(articles);
+  return candidates
+    .map((candidate) => ({ candidate, score: scoreFact(candidate, subjectTerms) }))
+    .filter(({ score }) => score >= MIN_SCORE)
+    .sort((first, second) => second.score - first.score)
+    .map(({ candidate }) => candidate);
+}
