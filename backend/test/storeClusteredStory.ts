@@ -49,3 +49,12 @@ export async function storeClusteredStory(services, articles = createPendingArti
   const article = await services.firestore.doc(`articles/${articles[0].id}`).get();
   return resolveStory(services, article.get('storyId'));
 }
+
+export async function listDocuments({ firestore }, path) {
+  return (await firestore.collection(path).get()).docs.map((snapshot) => snapshot.data());
+}
+
+/** `[storyId, sourceCount]` for every story document, in the order of the ids. */
+export async function listSourceCounts(services) {
+  return (await listDocuments(services, 'stories')).map(({ id, sourceCount }) => [id, sourceCount]);
+}

@@ -49,7 +49,7 @@ export function describeStory(record: StoryRecord, topicIds: string[]): StoryDes
     independentReportCount: independentReports.length,
     firstSeenAt: record.firstSeenAt,
     updatedAt: lastPublishedAt,
-    isListed: reports.length >= MIN_LISTED_SOURCE_COUNT && record.statusBeforeHiding === null,
+    isListed: reports.length >= MIN_LISTED_SOURCE_COUNT && !record.isHidden,
     rankScore: computeRankScore(independentReports),
     mergedIntoId: null,
     imageUrl: record.imageUrl,

@@ -3,7 +3,7 @@ import type { Article } from '@elsesaid/domain';
 // The limits keep a story with MAX_REPORT_COUNT outlets within one Firestore document.
 const MAX_REPORT_COUNT = 250;
 const MAX_DESCRIPTION_LENGTH = 240;
-const MAX_EARLIER_TITLE_COUNT = 4;
+const MAX_RECENT_TITLE_COUNT = 2;
 
 /** The article that represents an outlet in a story: the outlet's earliest. */
 export type OutletReport = Pick<
@@ -18,7 +18,10 @@ export function createOutletReport(article: OutletReport): OutletReport {
     outletId,
     outlet,
     title,
-    earlierTitles: earlierTitles.slice(-MAX_EARLIER_TITLE_COUNT),
+    // The original title is always kept.
+    earlierTitles: earlierTitles.filter(
+      (_, index) => index === 0 || index >= earlierTitles.length - MAX_RECENT_TITLE_COUNT,
+    ),
     url,
     publishedAt,
     description: description && [...description].slice(0, MAX_DESCRIPTION_LENGTH).join(''),

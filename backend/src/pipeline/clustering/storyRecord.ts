@@ -1,4 +1,4 @@
-import type { Article, Category, Story } from '@elsesaid/domain';
+import type { Article, Category } from '@elsesaid/domain';
 import { createOutletReport, type OutletReport, selectEarliestReports } from './outletReport';
 
 /** The server's full account of a story, from which the public documents are derived. */
@@ -19,8 +19,7 @@ export interface StoryRecord {
   isEdited: boolean;
   editedHeadline: string | null;
   editedCategory: Category | null;
-  /** The status that restoring brings back; null unless the story is hidden. */
-  statusBeforeHiding: Story['status'] | null;
+  isHidden: boolean;
 }
 
 /** The fields of a record that depend on its articles alone; `articles` must not be empty. */
@@ -44,7 +43,7 @@ export function createStoryRecord(article: Article): StoryRecord {
     isEdited: false,
     editedHeadline: null,
     editedCategory: null,
-    statusBeforeHiding: null,
+    isHidden: false,
   };
 }
 

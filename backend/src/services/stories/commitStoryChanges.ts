@@ -33,7 +33,7 @@ function listOutboxItems({ record, editorFields }: StoryChange): OutboxItem[] {
   if (record.mergedIntoId !== null) return record.isPublished ? [{ storyId: record.id, event: 'merged' }] : [];
   // An editor can take an analysed story below the minimum, and its analysis must then be withdrawn.
   const isDue = record.reports.length >= MIN_ANALYSIS_SOURCE_COUNT || editorFields !== undefined;
-  return isDue && record.statusBeforeHiding === null ? [{ storyId: record.id, event: 'changed' }] : [];
+  return isDue && !record.isHidden ? [{ storyId: record.id, event: 'changed' }] : [];
 }
 
 /** Stores the changes, the index and the outbox atomically; fails with a conflict when `head` is out of date. */

@@ -2,6 +2,7 @@ import { type Category, STORY_SPAN_MS } from '@elsesaid/domain';
 import { RefusalError } from '../../errors';
 import { computeJointSpanMs } from '../../pipeline/clustering/cluster';
 import { getPublicationPeriod, mergeStoryRecords, summarizeArticles } from '../../pipeline/clustering/storyRecord';
+import { getAnalysisRecords, getStoryStatus } from '../analysis/analysisRecord';
 import { getArticles } from '../collections';
 import type { StoryServices } from './commitStoryChanges';
 import { readDocuments } from './readDocuments';
@@ -28,17 +29,18 @@ export function correctStory(
 /** A hidden story still takes in its event's new articles, so that the event does not return as another story. */
 export function hideStory(services: StoryServices, storyId: string): Promise<void> {
   return runStoryEdit(services, async () => {
-    const { story, record } = await readEditableStory(services, storyId);
-    if (record.statusBeforeHiding !== null) return [];
-    return [{ record: { ...record, statusBeforeHiding: story.status }, editorFields: { status: 'hidden' } }];
+    const { record } = await readEditableStory(services, storyId);
+    if (record.isHidden) return [];
+    return [{ record: { ...record, isHidden: true }, editorFields: { status: 'hidden' } }];
   });
 }
 
 export function restoreStory(services: StoryServices, storyId: string): Promise<void> {
   return runStoryEdit(services, async () => {
     const { record } = await readEditableStory(services, storyId);
-    if (record.statusBeforeHiding === null) return [];
-    return [{ record: { ...record, statusBeforeHiding: null }, editorFields: { status: record.statusBeforeHiding } }];
+    if (!record.isHidden) return [];
+    const status = getStoryStatus((await getAnalysisRecords(services.firestore).doc(storyId).get()).data());
+    return [{ record: { ...record, isHidden: false }, editorFields: { status } }];
   });
 }
 
@@ -48,7 +50,7 @@ export function mergeStories(services: StoryServices, sourceId: string, targetId
     const { record: sourceRecord } = await readEditableStory(services, sourceId);
     const { record: targetRecord } = await readEditableStory(services, targetId);
     if (sourceId === targetId) throw new RefusalError('invalid-argument', 'Choose two different stories.');
-    if (sourceRecord.statusBeforeHiding !== null || targetRecord.statusBeforeHiding !== null) {
+    if (sourceRecord.isHidden || targetRecord.isHidden) {
       throw new RefusalError('failed-precondition', 'Restore the hidden story before you merge.');
     }
     if (computeJointSpanMs(getPublicationPeriod(sourceRecord), getPublicationPeriod(targetRecord)) > STORY_SPAN_MS) {
@@ -68,14 +70,15 @@ export function moveArticleOut(services: StoryServices, storyId: string, article
     const { record } = await readEditableStory(services, storyId);
     if (!record.articleIds.includes(articleId))
       throw new RefusalError('not-found', 'This article is no longer in the story.');
-    if (record.articleIds.length === 1)
-      throw new RefusalError('failed-precondition', 'This is the last article. Hide the story instead.');
 
     const articles = getArticles(services.firestore);
     const remainingArticles = await readDocuments(
       articles,
       record.articleIds.filter((id) => id !== articleId),
     );
+    if (remainingArticles.length === 0) {
+      throw new RefusalError('failed-precondition', 'This is the last article. Hide the story instead.');
+    }
     batch.update(articles.doc(articleId), { storyId: `${articleId}-detached` });
     return [
       {

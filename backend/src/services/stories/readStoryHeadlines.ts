@@ -21,7 +21,7 @@ export async function readStoryHeadlines(
   storyId: string,
 ): Promise<{ storyId: string; headlines: OutletHeadline[] } | null> {
   const record = await followMerges(getStoryRecords(firestore), storyId);
-  if (!record?.isPublished || record.statusBeforeHiding !== null) return null;
+  if (!record?.isPublished || record.isHidden) return null;
   const headlines = record.reports.map((report) => ({
     outletId: report.outletId,
     outlet: report.outlet,

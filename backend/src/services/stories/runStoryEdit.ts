@@ -27,9 +27,9 @@ export async function readEditableStory(
 }
 
 async function deriveIndexEntry({ firestore }: StoryServices, record: StoryRecord): Promise<IndexEntry> {
-  if (record.mergedIntoId !== null) return [record.id, null];
   const articles = await readDocuments(getArticles(firestore), record.articleIds);
-  return [record.id, buildCluster(record.id, articles, record.isEdited)];
+  // A merged story has no articles, and those of an old story have expired.
+  return [record.id, articles.length === 0 ? null : buildCluster(record.id, articles, record.isEdited)];
 }
 
 /**

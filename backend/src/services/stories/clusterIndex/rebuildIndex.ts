@@ -15,7 +15,7 @@ import {
 async function readClusteredArticles(firestore: Firestore, startTime: number) {
   const { docs } = await getArticles(firestore)
     .where('publishedAt', '>=', startTime)
-    .select('id', 'storyId', 'outletId', 'title', 'description', 'url', 'publishedAt')
+    .select('id', 'storyId', 'title', 'description', 'url', 'publishedAt')
     .get();
   return docs.map((snapshot) => snapshot.data() as ClusterArticle & { storyId: string | null });
 }
