@@ -1,4 +1,5 @@
 import type { ServerServices } from '../../backend/src/serverServices';
+import { grantEditorRole } from '../../backend/src/services/editors/editorRole';
 import { findOrCreateUser } from '../../backend/src/services/users/findOrCreateUser';
 import { subscribeTestUser } from './store/subscribeTestUser';
 
@@ -17,5 +18,6 @@ export const TEST_LOGINS: TestLogin[] = [
 export async function createTestLogin(services: ServerServices, devServerUrl: string, { email, role }: TestLogin) {
   const user = await findOrCreateUser(services, email);
   if (role === 'subscriber') await subscribeTestUser(services, devServerUrl, user.id);
+  if (role === 'editor') await grantEditorRole(services, email);
   return user.id;
 }

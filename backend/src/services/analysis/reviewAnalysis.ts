@@ -1,11 +1,12 @@
+import type { Analysis, FramingCorrection } from '@elsesaid/domain';
 import { RefusalError } from '../../errors';
 import type { ServerServices } from '../../serverServices';
 import { getStories } from '../collections';
 import {
   type AnalysisCorrections,
   EMPTY_ANALYSIS_RECORD,
-  type FramingCorrection,
   getAnalysisRecords,
+  getCorrectedAnalysis,
 } from './analysisRecord';
 
 type ReviewServices = Pick<ServerServices, 'firestore' | 'getCurrentTime'>;
@@ -23,39 +24,53 @@ export async function retryAnalysis(
   await taskQueue.enqueue('analyzeStory', { storyId });
 }
 
+/** `getChanges` receives the analysis as readers see it, and may throw a refusal. */
 async function storeCorrection(
   { firestore, getCurrentTime }: ReviewServices,
   storyId: string,
-  getChanges: (corrections: AnalysisCorrections) => Partial<AnalysisCorrections>,
+  getChanges: (analysis: Analysis, corrections: AnalysisCorrections) => Partial<AnalysisCorrections>,
 ): Promise<void> {
   const reference = getAnalysisRecords(firestore).doc(storyId);
   await firestore.runTransaction(async (transaction) => {
     const record = (await transaction.get(reference)).data();
-    if (!record?.analysisJson) throw new RefusalError('not-found', `No analysis to correct: storyId=${storyId}`);
-    transaction.update(reference, { corrections: { ...record.corrections, ...getChanges(record.corrections) } });
+    const analysis = getCorrectedAnalysis(record);
+    if (!record || !analysis) throw new RefusalError('not-found', 'This story has no analysis to correct.');
+    const corrections = { ...record.corrections, ...getChanges(analysis, record.corrections) };
+    transaction.update(reference, { corrections });
     transaction.update(getStories(firestore).doc(storyId), { correctedAt: getCurrentTime() });
   });
 }
 
+const createAbsenceRefusal = (name: string) => new RefusalError('not-found', `This ${name} is not in the analysis.`);
+
 export function withdrawFact(services: ReviewServices, storyId: string, factId: string) {
-  return storeCorrection(services, storyId, ({ withdrawnFactIds }) => ({
-    withdrawnFactIds: [...withdrawnFactIds, factId],
-  }));
+  return storeCorrection(services, storyId, ({ missingFacts }, { withdrawnFactIds }) => {
+    if (!missingFacts.some(({ id }) => id === factId)) throw createAbsenceRefusal('fact');
+    return { withdrawnFactIds: [...withdrawnFactIds, factId] };
+  });
 }
 
 export function withdrawQuote(services: ReviewServices, storyId: string, quote: string) {
-  return storeCorrection(services, storyId, ({ withdrawnQuotes }) => ({
-    withdrawnQuotes: [...withdrawnQuotes, quote],
-  }));
+  return storeCorrection(services, storyId, ({ frames }, { withdrawnQuotes }) => {
+    if (!frames.some((frame) => frame.quote === quote)) throw createAbsenceRefusal('quote');
+    return { withdrawnQuotes: [...withdrawnQuotes, quote] };
+  });
 }
 
+/** A label other than neutral needs a phrase of the outlet's headline, which readers see as its grounds. */
 export function correctFraming(
   services: ReviewServices,
   storyId: string,
   outletId: string,
-  correction: FramingCorrection,
+  { framing, phrase }: FramingCorrection,
 ) {
-  return storeCorrection(services, storyId, ({ framingByOutletId }) => ({
-    framingByOutletId: { ...framingByOutletId, [outletId]: correction },
-  }));
+  return storeCorrection(services, storyId, ({ frames }, { framingByOutletId }) => {
+    const frame = frames.find((candidate) => candidate.outletId === outletId);
+    if (!frame) throw createAbsenceRefusal('outlet');
+    if (framing !== 'neutral' && (phrase === '' || !frame.headline.includes(phrase))) {
+      throw new RefusalError('invalid-argument', 'Copy the words exactly from the headline', { field: 'phrase' });
+    }
+    const correction = { framing, phrase: framing === 'neutral' ? '' : phrase };
+    return { framingByOutletId: { ...framingByOutletId, [outletId]: correction } };
+  });
 }

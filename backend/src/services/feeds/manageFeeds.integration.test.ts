@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { TEST_START_TIME } from '../../../test/createTestServices';
 import { renderRss, startTestOutlet } from '../../../test/feedFixtures';
 import { respondWith } from '../../../test/startTestWebServer';
-import { countArticlesPerHour } from './countArticlesPerHour';
+import { countPerHour } from '../overview/countPerHour';
 import { runFeedTrial, saveFeed } from './manageFeeds';
 
 const NEW_FEED = { id: null, outletId: 'northwire', url: 'https://news.example/new', category: null, isPaused: false };
@@ -60,7 +60,7 @@ it('counts articles in the hour in which they were first seen', async () => {
   const { services, poll } = await startTestOutlet();
   await poll(renderRss({ title: 'Docks close', link: '/docks' }));
   services.advanceTime(HOUR_MS);
-  expect(await countArticlesPerHour(services, 2)).toEqual([
+  expect(await countPerHour(services.firestore.collection('articles'), services.getCurrentTime(), 2)).toEqual([
     { startsAt: TEST_START_TIME, count: 1 },
     { startsAt: TEST_START_TIME + HOUR_MS, count: 0 },
   ]);

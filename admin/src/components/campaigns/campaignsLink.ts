@@ -1,0 +1,1 @@
+export const CAMPAIGNS_LINK = { to: '/campaigns', label: 'All campaigns' };

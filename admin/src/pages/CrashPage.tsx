@@ -1,0 +1,25 @@
+import { RefreshCw, TriangleAlert } from 'lucide-react';
+import { StandalonePage } from '../components/layout/StandalonePage';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { EmptyState } from '../components/ui/EmptyState';
+
+export function CrashPage() {
+  const reloadButton = (
+    <Button icon={RefreshCw} onClick={() => location.reload()}>
+      Reload
+    </Button>
+  );
+  return (
+    <StandalonePage>
+      <Card isFlush>
+        <EmptyState
+          icon={TriangleAlert}
+          title="This page stopped working"
+          message="Everything you had saved is safe."
+          action={reloadButton}
+        />
+      </Card>
+    </StandalonePage>
+  );
+}
