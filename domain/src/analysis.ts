@@ -10,6 +10,14 @@ export const FRAMINGS = ['neutral', 'sympathetic', 'critical', 'alarmist', 'dism
 export const framingSchema = z.enum(FRAMINGS);
 export type Framing = z.infer<typeof framingSchema>;
 
+export const FRAMING_LABELS: Record<Framing, string> = {
+  neutral: 'Neutral',
+  sympathetic: 'Sympathetic',
+  critical: 'Critical',
+  alarmist: 'Alarmist',
+  dismissive: 'Dismissive',
+};
+
 /** Verbatim text from one article. */
 export const passageSchema = z.object({
   outletId: idSchema,
