@@ -1,5 +1,5 @@
-import { DAY_MS, type Follow, MIN_ANALYSIS_SOURCE_COUNT, type Story } from '@elsesaid/domain';
-import { type Firestore, type Query, Timestamp } from 'firebase-admin/firestore';
+import { DAY_MS, MIN_ANALYSIS_SOURCE_COUNT, type Story } from '@elsesaid/domain';
+import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 import type { ServerServices } from '../../serverServices';
 import type { TaskPayload } from '../../tasks';
 import { getStories } from '../collections';
@@ -31,13 +31,14 @@ function isAlertDue(story: Story, now: number): boolean {
 }
 
 async function alertFollowerPage(services: AlertServices, story: Story, afterUserId: string | null): Promise<void> {
-  const follows = await (services.firestore.collectionGroup('follows') as Query<Follow>)
+  const follows = await services.firestore
+    .collectionGroup('follows')
     .where('topicId', 'in', story.topicIds.slice(0, MAX_IN_FILTER_SIZE))
     .orderBy('userId')
     .startAfter(afterUserId ?? '')
     .limit(PUSH_PAGE_SIZE)
     .get();
-  const userIds = follows.docs.map((follow) => follow.data().userId);
+  const userIds = follows.docs.map((follow): string => follow.get('userId'));
 
   // The next page is enqueued first, so that a failing page delays no other.
   const lastUserId = userIds[PUSH_PAGE_SIZE - 1];
