@@ -16,7 +16,8 @@ const UNTRANSPILED_PACKAGES = [
 
 /** The Jest project that runs the app under jest-expo's preset for `platform`, `ios` or `android`. */
 module.exports = function createJestProject(platform) {
-  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  // Jest would load the snapshot resolver through this Babel config while that config is still loading.
+  const { watchPlugins, snapshotResolver, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const babelOptions = {
     configFile: path.join(MOBILE_DIRECTORY, 'babel.config.js'),
     caller: { name: 'metro', bundler: 'jest', platform },

@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { CodeInput } from '../components/signIn/CodeInput';
+import { SignInHeading } from '../components/signIn/SignInHeading';
 import { Button } from '../components/ui/Button';
 import { ErrorText } from '../components/ui/ErrorText';
 import { Header } from '../components/ui/Header';
@@ -19,13 +20,9 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow px-8 pb-4">
         <View className="max-h-9 grow" />
-        <Text variant="hero" role="heading">
-          {'Check your\n'}
-          <Span color="link">inbox</Span>
-        </Text>
-        <Text variant="lead" className="mt-3">
+        <SignInHeading title={'Check your\n'} accent="inbox">
           Enter the six-digit code we sent to <Span color="heading">{route.params.email}</Span>
-        </Text>
+        </SignInHeading>
         <View className="mt-8">
           <CodeInput code={form.code} onChange={form.changeCode} isInvalid={form.isCodeRejected} />
         </View>

@@ -1,5 +1,6 @@
 import { Image, ScrollView, View } from 'react-native';
 import { FramingIllustration } from '../components/signIn/FramingIllustration';
+import { SignInHeading } from '../components/signIn/SignInHeading';
 import { Button } from '../components/ui/Button';
 import { ErrorText } from '../components/ui/ErrorText';
 import { Screen } from '../components/ui/Screen';
@@ -27,13 +28,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           </Text>
         </View>
         <View className="h-8" />
-        <Text variant="hero" role="heading">
-          {'Read what\nelse was '}
-          <Span color="link">said</Span>
-        </Text>
-        <Text variant="lead" className="mt-3">
+        <SignInHeading title={'Read what\nelse was '} accent="said">
           See how outlets report the same event, and what each one leaves out.
-        </Text>
+        </SignInHeading>
         <View className="mt-6 gap-3">
           <TextField
             label="E-mail address"

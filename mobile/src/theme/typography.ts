@@ -21,6 +21,7 @@ export const TEXT_STYLES = {
   subtitle: { fontFamily: bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.2 },
   heading: { fontFamily: bold, fontSize: 18, lineHeight: 24 },
   headline: { fontFamily: bold, fontSize: 17, lineHeight: 24 },
+  statement: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: bold, fontSize: 15, lineHeight: 20 },
   lead: { fontFamily: regular, fontSize: 17, lineHeight: 24 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 25 },

@@ -1,8 +1,9 @@
+import { FRAMING_LABELS } from '@elsesaid/domain';
 import { View } from 'react-native';
 import { formatCount } from '../../format/formatCount';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { countFramings, FRAMING_LABELS, type OutletRow } from './outletRows';
+import { countFramings, type OutletRow } from './outletRows';
 import { ProportionBar } from './ProportionBar';
 
 export function FramingSummary({ rows }: { rows: OutletRow[] }) {

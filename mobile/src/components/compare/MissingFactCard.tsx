@@ -90,7 +90,7 @@ function describeOtherCoverage(fact: MissingFact): string {
 export function MissingFactCard({ onOpenEvidence, ...props }: FactProps & { onOpenEvidence: () => void }) {
   return (
     <Card testID="missing-fact" className="gap-2.5 px-4 pb-1 pt-4">
-      <Text variant="headline">{props.fact.fact}</Text>
+      <Text variant="statement">{props.fact.fact}</Text>
       <CoverageChart {...props} />
       <View className="gap-0.5">
         <OutletNames {...props} status="omitted" />

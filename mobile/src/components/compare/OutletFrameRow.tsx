@@ -1,3 +1,4 @@
+import { FRAMING_LABELS } from '@elsesaid/domain';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { formatDayAndTime } from '../../format/formatTime';
@@ -11,7 +12,7 @@ import { Span, Text } from '../ui/Text';
 import { ExternalLink } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
 import { HeadlineEdits } from './HeadlineEdits';
-import { FRAMING_LABELS, type OutletRow } from './outletRows';
+import type { OutletRow } from './outletRows';
 
 const EDIT_COUNT_WORDS = ['once', 'twice'];
 

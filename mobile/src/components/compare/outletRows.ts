@@ -9,14 +9,6 @@ import {
 } from '@elsesaid/domain';
 import type { LinkedOutlet } from '../evidence/outletDirectory';
 
-export const FRAMING_LABELS: Record<Framing, string> = {
-  neutral: 'Neutral',
-  sympathetic: 'Sympathetic',
-  critical: 'Critical',
-  alarmist: 'Alarmist',
-  dismissive: 'Dismissive',
-};
-
 export interface OutletRow {
   outlet: LinkedOutlet;
   headline: string;

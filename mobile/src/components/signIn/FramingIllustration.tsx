@@ -1,5 +1,5 @@
+import { FRAMING_LABELS } from '@elsesaid/domain';
 import { View } from 'react-native';
-import { FRAMING_LABELS } from '../compare/outletRows';
 import { HighlightedText } from '../evidence/HighlightedText';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
