@@ -6,6 +6,7 @@ export const CATEGORY_KEYWORDS: Record<Category, string> = {
     war ceasefire truce troops military army navy missile drone airstrike shelling invasion offensive rebels militants
     militia hostages siege coup junta sanctions embassy diplomat envoy summit treaty nato un refugees migrants border
     killed wounded injured missing rescue survivors evacuated evacuation earthquake tsunami flood landslide typhoon
+    hurricane storm tornado
     cyclone wildfire explosion crash ferry coastguard shooting gunman stabbing bombing terror police arrested protest
     riot famine humanitarian pope king monarch ukraine kyiv russia moscow kremlin putin israel gaza hamas hezbollah
     palestinian lebanon syria iran tehran iraq yemen houthi saudi egypt sudan congo nigeria kenya ethiopia somalia

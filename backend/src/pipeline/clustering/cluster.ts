@@ -2,7 +2,7 @@ import type { Article } from '@elsesaid/domain';
 import { extractSlug, extractStems } from './extractStems';
 
 /** A stored cluster of another version is rebuilt; increase it whenever `Cluster` or its stems change. */
-export const CLUSTER_VERSION = 2;
+export const CLUSTER_VERSION = 3;
 
 /** What one article adds to a stem's weight. They are integers to keep the stored index small. */
 export const TITLE_STEM_WEIGHT = 10;

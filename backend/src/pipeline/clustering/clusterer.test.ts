@@ -52,6 +52,11 @@ describe('two articles', () => {
   });
 });
 
+it('adds a late copy of the main headline to a large story', () => {
+  const story = buildCluster('story', Array(50).fill(createArticle('story', LEAK_TITLE)), false);
+  expect(new Clusterer([story]).addArticle(createArticle('late', LEAK_TITLE, 40)).cluster.id).toBe('story');
+});
+
 describe('edited stories', () => {
   const createStory = (id, articleCount, isEdited) =>
     buildCluster(id, Array(articleCount).fill(createArticle(id, LEAK_TITLE)), isEdited);

@@ -7,7 +7,7 @@ import type { Merge } from './merge';
 /** A cluster outlasts the story span, because an article can arrive hours after its publication. */
 export const CLUSTER_RETENTION_MS = STORY_SPAN_MS + 12 * HOUR_MS;
 /** A story is compared with the others again each time that it has grown by this factor. */
-const RECHECK_GROWTH_FACTOR = 1.2;
+const RECHECK_GROWTH_FACTOR = 1.1;
 
 export interface Placement {
   /** In the order in which they apply; empty when the article starts a story. */

@@ -9,7 +9,7 @@ const SMALLER_SIZE_EXPONENT = 0.12;
 const MIN_CROWDING = 1.3;
 const MAX_CROWDING = 18;
 const CLUSTERS_PER_CROWDING_UNIT = 300;
-const CROWDING_EXPONENT = 0.45;
+const CROWDING_EXPONENT = 0.5;
 const CROWDING_RELIEF_EXPONENT = 0.4;
 
 const TIME_PENALTY_PER_CUBED_DAY = 1.5;
@@ -17,7 +17,8 @@ const TIME_PENALTY_PER_CUBED_DAY = 1.5;
 /** Two articles this similar report one event, however crowded the index is and whenever in the span they appear. */
 const SUFFICIENT_SIMILARITY = 0.5;
 /** Large clusters on a running subject resemble each other from day to day, so the sufficient similarity rises with size. */
-const SUFFICIENT_SIZE_EXPONENT = 0.25;
+const SUFFICIENT_LARGER_SIZE_EXPONENT = 0.1;
+const SUFFICIENT_SMALLER_SIZE_EXPONENT = 0.3;
 
 const DIFFERENT_PLACE_FACTOR = 1.8;
 
@@ -42,6 +43,9 @@ export function computeRequiredSimilarity(left: Cluster, right: Cluster, cluster
     smallerSize ** SMALLER_SIZE_EXPONENT *
     computeCrowdingFactor(clusterCount, largerSize) *
     computeTimeFactor(left, right, largerSize);
-  const sufficientSimilarity = SUFFICIENT_SIMILARITY * largerSize ** SUFFICIENT_SIZE_EXPONENT;
+  const sufficientSimilarity =
+    SUFFICIENT_SIMILARITY *
+    largerSize ** SUFFICIENT_LARGER_SIZE_EXPONENT *
+    smallerSize ** SUFFICIENT_SMALLER_SIZE_EXPONENT;
   return Math.min(similarity, sufficientSimilarity) * (haveDifferentPlaces(left, right) ? DIFFERENT_PLACE_FACTOR : 1);
 }

@@ -7,7 +7,7 @@ it.each([
   ['companies', 'company'],
   ['São', 'SAO'],
   ['U.S.', 'American'],
-  ['A.I.', 'AI'],
+  ['A.I.', 'Artificial Intelligence'],
   ['5,000', '5000'],
 ])('gives %s the stem of %s', (word, otherWord) => {
   expect(extractStems(word)).toEqual([expect.any(String)]);

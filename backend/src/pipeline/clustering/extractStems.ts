@@ -1,8 +1,10 @@
-import { EQUIVALENT_WORDS, STOP_WORDS } from './vocabulary';
+import { ABBREVIATIONS, EQUIVALENT_WORDS, STOP_WORDS } from './vocabulary';
 
 const MAX_STEM_LENGTH = 6;
 const MAX_CACHED_STEM_COUNT = 200_000;
 const MIN_SLUG_WORD_COUNT = 3;
+
+const ABBREVIATED_PHRASE_PATTERN = new RegExp(Object.keys(ABBREVIATIONS).join('|'), 'g');
 
 const stemsByWord = new Map<string, string>();
 
@@ -38,7 +40,8 @@ export function extractStems(text: string): string[] {
     // Removes diacritics, the dots inside "A.I." and the commas inside "5,000".
     .replace(/[\u0300-\u036f]|\.(?<=\b[A-Z]\.)(?=[A-Z]\b)|,(?<=\d,)(?=\d{3})/g, '')
     .replace(/\bUS\b/g, 'USA')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(ABBREVIATED_PHRASE_PATTERN, (phrase) => ABBREVIATIONS[phrase]!);
   const words = plainText.match(/\p{L}{2,}|\d+(?:\.\d+)?/gu) ?? [];
   return words.map(getStem).filter((stem) => stem !== '');
 }

@@ -3,7 +3,7 @@ import { type Cluster, computeJointSpanMs } from './cluster';
 import { computeRequiredSimilarity } from './computeRequiredSimilarity';
 import type { IndexedCluster, InvertedIndex } from './invertedIndex';
 
-const CANDIDATE_COUNT = 4;
+const CANDIDATE_COUNT = 6;
 
 function canMerge(left: Cluster, right: Cluster): boolean {
   return computeJointSpanMs(left, right) <= STORY_SPAN_MS && !(left.isEdited && right.isEdited);

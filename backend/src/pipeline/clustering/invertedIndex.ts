@@ -3,9 +3,10 @@ import stemFrequencies from './stemFrequencies.weights.json';
 
 /** The shipped frequencies count as this many clusters, so they decide while the index is small. */
 const PRIOR_CLUSTER_COUNT = 1500;
-const UNSEEN_STEM_STORY_COUNT = 1;
+/** The shipped frequencies leave out the stems of this many stories or fewer. */
+const UNSEEN_STEM_STORY_COUNT = 3;
 /** Below 1, so that the words of a story's side angles count too. */
-const STRENGTH_EXPONENT = 0.6;
+const STRENGTH_EXPONENT = 0.65;
 /** A cluster is found through its heaviest stems only. */
 const POSTED_STEM_COUNT = 24;
 /** Bounds the work of one search, whatever the size of the index. */

@@ -9,8 +9,9 @@ const UNSUITABLE_TITLE_PATTERNS = [
   // Section labels and outlet names.
   /\||•|^(?:live|watch|video|opinion|analysis|explainer|exclusive|breaking|editorial|review)\b[^:]{0,10}:/i,
   /\blive(?: updates| blog|:)|[-–—] (?:live|video|as it happened)$/i,
-  // Explainers and first-person pieces.
-  /^(?:how|why|what|who|I|we)\b|\b(?:what (?:to|we|you need to) know|here['’]s)\b/i,
+  // Explainers, unmarked questions and first-person pieces.
+  /^(?:How|Why|What|Who|Is|Are|Can|Could|Does|Should|Will|I|We)\b/,
+  /\b(?:what (?:to|we|you need to) know|here['’]s)\b/i,
 ];
 
 const isSuitable = (title: string) =>

@@ -27,3 +27,15 @@ export const EQUIVALENT_WORDS = new Map(
     dead:kill death:kill die:kill died:kill quit:resign unveil:launch
   `).map((pair) => pair.split(':') as [string, string]),
 );
+
+/** Phrases that some outlets spell out and others abbreviate. */
+export const ABBREVIATIONS: Record<string, string> = {
+  'artificial intelligence': 'ai',
+  'chief executive': 'ceo',
+  'european union': 'eu',
+  'federal reserve': 'fed',
+  'prime minister': 'pm',
+  'united kingdom': 'uk',
+  'united nations': 'un',
+  'united states': 'usa',
+};
