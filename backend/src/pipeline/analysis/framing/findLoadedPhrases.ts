@@ -1,15 +1,18 @@
 import type { TextRange } from '@elsesaid/domain';
 import { findRanges } from './findRanges';
-import { buildLexicon, type LexiconEntry } from './lexicon/buildLexicon';
+import { buildLexicon } from './lexicon/buildLexicon';
 
-const WORD_PATTERN = /[\p{L}\p{N}]+(?:['’]\p{L}+)?/gu;
+export const WORD_PATTERN = /[\p{L}\p{N}]+(?:['’]\p{L}+)?/gu;
 
-export type LoadedPhrase = LexiconEntry & TextRange;
+export interface LoadedPhrase extends TextRange {
+  /** The lexicon lists that hold the phrase. */
+  listNames: string[];
+}
 
 const LEXICON = buildLexicon();
 
 /** Makes "Tone-Deaf" and "tone deaf" the same key. Other punctuation stays, so no phrase spans two clauses. */
-function toLexiconKey(text: string): string {
+export function toLexiconKey(text: string): string {
   return text
     .toLowerCase()
     .replaceAll('’', "'")
@@ -20,9 +23,9 @@ function toLexiconKey(text: string): string {
 function findLongestPhrase(headline: string, start: number, words: TextRange[]): LoadedPhrase | null {
   let longestPhrase: LoadedPhrase | null = null;
   for (const { end } of words) {
-    const entry = LEXICON.get(toLexiconKey(headline.slice(start, end)));
-    if (entry === undefined) break;
-    if (entry) longestPhrase = { ...entry, start, end };
+    const listNames = LEXICON.get(toLexiconKey(headline.slice(start, end)));
+    if (listNames === undefined) break;
+    if (listNames.length > 0) longestPhrase = { listNames, start, end };
   }
   return longestPhrase;
 }
@@ -36,5 +39,5 @@ export function findLoadedPhrases(headline: string): LoadedPhrase[] {
     const phrase = findLongestPhrase(headline, start, words.slice(wordIndex));
     if (phrase) phrases.push(phrase);
   }
-  return phrases.filter(({ framing }) => framing !== 'neutral');
+  return phrases.filter(({ listNames }) => !listNames.includes('literal'));
 }

@@ -26,7 +26,7 @@ describe('labelFraming', () => {
   it.each([
     { name: 'an empty headline', headline: '' },
     { name: 'bad news told plainly', headline: 'Earthquake kills 40 and destroys hundreds of homes' },
-    { name: 'one weak phrase', headline: 'Senate fails to pass budget' },
+    { name: 'a weak phrase in a report', headline: 'Senate fails to pass budget' },
     { name: 'double quotation marks', headline: 'Budget branded “reckless” in debate' },
     { name: 'single quotation marks', headline: "A 'mayor's reckless plan' row reaches council" },
     { name: 'a leading speaker', headline: 'Union says budget is reckless' },
@@ -45,7 +45,17 @@ describe('labelFraming', () => {
   });
 
   it.each([
-    { name: 'two weak phrases', headline: 'A costly and unfair budget', expected: ['costly', 'unfair'] },
+    { name: 'a weak phrase in commentary', headline: 'Why the mayor’s budget is so petty', expected: ['petty'] },
+    {
+      name: 'words after a quotation and a colon',
+      headline: '‘All is well’: council botches the bus rollout',
+      expected: ['botches'],
+    },
+    {
+      name: 'a remark on missing evidence',
+      headline: 'Mayor claims without evidence that rival cheated',
+      expected: ['without evidence'],
+    },
     { name: 'a weak phrase after a possessive', headline: 'The mayor’s housing failure', expected: ['failure'] },
     {
       name: 'words after a section label',

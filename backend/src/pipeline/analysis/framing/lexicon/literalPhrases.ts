@@ -7,4 +7,5 @@ export const LITERAL_PHRASES = `
   indecent assault/exposure/images, lies/lying in state/repose, malign influence, natural disaster,
   obscene material/images, outburst flood, reckless driving/driver/endangerment/homicide/conduct/manslaughter,
   scary movie, self-inflicted gunshot/wound, toxic fumes/chemicals/gas/waste, war on drugs/terror, wrong way,
+  fast/slow moving, flash mob, lie/lies ahead/down, proud boys, waffle house,
 `;

@@ -1,4 +1,4 @@
-/** Negative wording that plain reporting also uses, so one such phrase alone earns no label. */
+/** Negative wording that plain reporting also uses, so it earns a label only in the context of commentary. */
 export const WEAK_CRITICAL_PHRASES = `
   abandon, abandoned, abandoning, abandons, abuse of power, abusing, alienate, alienates, anti-science, assault on,
   attack on democracy, authoritarian, authoritarianism, autocrat, autocratic, awful, backfire, backfired, backfires,
