@@ -12,12 +12,23 @@ const MAX_COMPARED_MEASUREMENT_COUNT = 40;
 const CASUALTY_KEY_PATTERN = /^people (?:die|injur|miss|displac|evacu|hospit)$/;
 const MAX_CASUALTY_PROSE_INDEX = 5;
 const PERIOD_PATTERN =
-  /\b(?:(?:19|20)\d\d|January|February|March|April|May|June|July|August|September|October|November|December|(?:last|next|this|a|per|each|every) (?:day|week|month|quarter|year)|ago|since|previously|daily|annually)\b/g;
+  /\b(?:(?:19|20)\d\d|January|February|March|April|May|June|July|August|September|October|November|December|(?:last|next|this|a|per|each|every) (?:day|week|month|quarter|year)|(?<=\b(?:in|over|within) (?:\w+ ){1,3})(?:hours|days|weeks|months|years)|years ago|since(?! the)|previously|daily|annually)\b/g;
 
 const listPeriods = memoize(({ text }: ArticleSentence) => [...new Set(text.match(PERIOD_PATTERN))].sort().join());
 const listQuantities = memoize(({ prose }: ParsedArticle) => prose.flatMap(findQuantities));
 
+function listNames({ tokens }: ArticleSentence): (string | null)[] {
+  return tokens.filter(({ partOfSpeech, term }) => partOfSpeech === 'PROPN' && term !== null).map(({ term }) => term);
+}
+
+/** Sentences that both name places or people, and no common one, count different things. */
+function hasDisjointNames(first: ArticleSentence, second: ArticleSentence): boolean {
+  const [firstNames, secondNames] = [listNames(first), listNames(second)];
+  return firstNames.length > 0 && secondNames.length > 0 && !firstNames.some((name) => secondNames.includes(name));
+}
+
 function hasSameContext(first: Measurement, second: Measurement): boolean {
+  if (hasDisjointNames(first.sentence, second.sentence)) return false;
   if (listPeriods(first.sentence) !== listPeriods(second.sentence)) return false;
   // The casualties at the top of a report are those of its event, however the sentence runs.
   const isLeadingToll = ({ key, sentence }: Measurement) =>
@@ -69,6 +80,10 @@ function groupDisagreements(measurements: Measurement[]): Measurement[][] {
   );
 }
 
+function selectLabel(measurements: Measurement[]): string {
+  return measurements.reduce((longest, { label }) => (label.length > longest.length ? label : longest), '');
+}
+
 /** `disputedSentences` state a value that a report no older than theirs contradicts. */
 export function draftFigures({ articles }: ParsedStory): {
   figures: DraftFigure[];
@@ -85,7 +100,7 @@ export function draftFigures({ articles }: ParsedStory): {
     .sort((first, second) => second.flat().length - first.flat().length);
 
   const figures = disagreements.map((groups) => ({
-    quantity: (groups[0]?.[0]?.label ?? '').replace(/^./, (letter) => letter.toUpperCase()),
+    quantity: selectLabel(groups.flat()).replace(/^./, (letter) => letter.toUpperCase()),
     values: groups.map((group) => ({
       text: group[0]?.quantity.text ?? '',
       passages: group.map(({ sentence }) => ({ articleId: sentence.article.source.id, text: sentence.text })),

@@ -10,7 +10,8 @@ import { type Candidate, isRepetition } from './listCandidates';
 import { rankFacts } from './rankFacts';
 import { toDraftClaim } from './references';
 
-const MAX_JUDGED_CANDIDATE_COUNT = 24;
+const MAX_JUDGED_CANDIDATE_COUNT = 30;
+const MIN_CLEAR_REPORT_SHARE = 0.8;
 /** A fact from a single report is added only up to this many facts in all. */
 const MAX_COUNT_WITH_UNCONFIRMED_FACTS = 3;
 
@@ -45,7 +46,8 @@ export function draftMissingFacts(
       .filter(({ id }) => verdicts.some(({ outletId, status }) => outletId === id && status === 'omitted'))
       .map(({ articles }) => articles[0].source.id);
     const reports = verdicts.filter((verdict) => verdict.status === 'reported');
-    const hasClearEvidence = reports.filter((report) => isClearMatch(sentence, report)).length > reports.length / 2;
+    const hasClearEvidence =
+      reports.filter((report) => isClearMatch(sentence, report)).length >= MIN_CLEAR_REPORT_SHARE * reports.length;
     if (omittingArticleIds.length === 0 || !hasClearEvidence) continue;
     selected.push(candidate);
     facts.push({ ...draftClaim, omittingArticleIds });

@@ -52,12 +52,12 @@ function selectFollowing(
   const inArticleOrder = remaining.filter(({ sentence }) =>
     remaining.every((other) => other.sentence.article !== sentence.article || other.sentence.index >= sentence.index),
   );
-  return findBest(inArticleOrder, ({ sentence, confirmations }) => {
+  return findBest(inArticleOrder, ({ sentence, confirmations, importance }) => {
     const versions = [sentence, ...confirmations];
     const prominence = versions.reduce((sum, version) => sum + getProminence(version), 0) / versions.length;
     const follows = paragraph.some((other) => versions.some((version) => isSuccessor(version, other.sentence)));
     const closeness = computeTermShare(sentence, paragraphTerms) + (follows ? 0.5 : 0);
-    return prominence + CLOSENESS_WEIGHT * closeness - countUnknownReferences(sentence, toldTerms) / 4;
+    return prominence + importance + CLOSENESS_WEIGHT * closeness - countUnknownReferences(sentence, toldTerms) / 4;
   });
 }
 

@@ -9,12 +9,15 @@ const LOWER_BOUND_PATTERN = /(?:more than|over) $/i;
 const UPPER_BOUND_PATTERN = /(?:fewer than|less than|as many as|as much as|up to|under) $/i;
 /** A part, an increment, a rate or an end of a range is not the quantity itself. */
 const PARTIAL_BEFORE_PATTERN =
-  /(?:\b(?:another|additional|further|extra|other|first|last|remaining|including|between|from|of the|every|each)|\d\S* (?:to|and|or)|[\d-]) ?$/i;
+  /(?:\b(?:another|additional|further|extra|other|first|last|remaining|including|where|between|from|of the|every|each)|\d\S* (?:to|and|or)|[\d-]) ?$/i;
 const PARTIAL_AFTER_PATTERN =
   /^(?:[-–:]| (?:more|other|additional|extra|of (?:the|them|those|whom|which|its|their)|out of|in \d+|(?:to|or|and) \W?\d)\b)/i;
 /** A unit does not say what is measured. */
 const UNIT_NOUN_PATTERN =
   /^(?:second|minute|hour|day|week|month|quarter|year|decade|century|time|[ap]\.?m\.?|cent|point|dollar|euro|pound|foot|mile|(?:kilo)?met(?:er|re)|km|degree)$/;
+/** Such a noun does not say what changed. */
+const CHANGE_NOUN_PATTERN =
+  /^(?:increase|rise|gain|growth|jump|hike|climb|fall|drop|decline|decrease|cut|rate|year|month|range)$/;
 const PEOPLE_NOUN_PATTERN = /^(?:people|person)$/;
 const TOLL_PATTERN = /\b(?:death toll|number of (?:dead|deaths))\b[^,.\d]{0,60}\b(?:to|at|of|reached|is) $/i;
 
@@ -39,23 +42,31 @@ const joinTokens = (tokens: Token[]) =>
     .join(' ')
     .replaceAll(' - ', '-');
 
-/** Reads "were treated in hospital" from the tokens that follow a noun phrase. */
-function readPredicate(tokens: Token[]): { verb: Token; label: string } | null {
+/** Returns the clause that `tokens` start with, or null when it is too long for a label or runs into a list. */
+function readClause(tokens: Token[]): string | null {
+  const length = tokens.findIndex(
+    ({ text, partOfSpeech }) =>
+      text !== '-' && (partOfSpeech === 'ADP' ? text !== 'of' : CLAUSE_ENDS.has(partOfSpeech)),
+  );
+  const clause = joinTokens(tokens.slice(0, length));
+  const isCutShort = tokens[length]?.text === ',' && tokens[length + 1]?.partOfSpeech === 'NOUN';
+  return clause.length <= MAX_CLAUSE_LENGTH && !isCutShort ? clause : null;
+}
+
+/** Reads "were treated in hospital" from the tokens that follow a noun phrase. `label` continues that phrase. */
+function readPredicate(tokens: Token[]): Subject | null {
   const verbIndex = tokens.findIndex(({ partOfSpeech }) => partOfSpeech !== 'AUX' && partOfSpeech !== 'ADV');
   const [verb, particle, object] = tokens.slice(verbIndex);
-  if (!verb?.term || (verb.partOfSpeech !== 'VERB' && !/^(?:dead|missing)$/.test(verb.text))) return null;
-  const isPassive = verb.partOfSpeech !== 'VERB' || tokens.slice(0, verbIndex).some(({ lemma }) => lemma === 'be');
-  if (isPassive) {
+  const isParticiple = /^(?:dead|missing)$/.test(verb?.text ?? '');
+  const verbKey = isParticiple || verb?.partOfSpeech === 'VERB' ? verb?.term : null;
+  if (verbKey && (isParticiple || tokens.slice(0, verbIndex).some(({ lemma }) => lemma === 'be'))) {
     const hasBareObject =
       /^(?:in|to)$/.test(particle?.text ?? '') && object?.partOfSpeech === 'NOUN' && object.text === object.lemma;
-    return { verb, label: ` ${joinTokens(tokens.slice(verbIndex, verbIndex + (hasBareObject ? 3 : 1)))}` };
+    return { key: verbKey, label: ` ${joinTokens(tokens.slice(verbIndex, verbIndex + (hasBareObject ? 3 : 1)))}` };
   }
-  const clauseLength = tokens.findIndex(
-    ({ text, partOfSpeech }, index) =>
-      index > verbIndex && text !== '-' && (partOfSpeech !== 'ADP' ? CLAUSE_ENDS.has(partOfSpeech) : text !== 'of'),
-  );
-  const clause = joinTokens(tokens.slice(0, clauseLength));
-  return { verb, label: clause.length <= MAX_CLAUSE_LENGTH ? ` that ${clause}` : '' };
+  const key = verbKey ?? (tokens[0]?.lemma === 'have' ? 'have' : null);
+  const clause = readClause(tokens);
+  return key ? { key, label: clause ? ` that ${clause}` : '' } : null;
 }
 
 function readCountSubject({ nounTokens }: Quantity, tokensBefore: Token[], tokensAfter: Token[]): Subject | null {
@@ -68,8 +79,8 @@ function readCountSubject({ nounTokens }: Quantity, tokensBefore: Token[], token
   const predicate = readPredicate(tokensAfter.slice(nounTokens.length));
   if (predicate)
     return {
-      key: `${nounKey} ${predicate.verb.term}`,
-      label: `${nounLabel}${predicate.label}`.replace(/^people that/, 'people who'),
+      key: `${nounKey} ${predicate.key}`,
+      label: `${nounLabel}${predicate.label}`.replace(/^(people|customers|workers|residents|patients) that/, '$1 who'),
     };
   if (governingVerb?.partOfSpeech !== 'VERB' || !governingVerb.term) return null;
   const participle = governingVerb.text.replace(/ing$/, 'ed');
@@ -89,7 +100,7 @@ function readMoneySubject({ unit, nounTokens }: Quantity, tokensBefore: Token[])
   const verbBefore = link && /^(?:cost|fine|raise|pay)$/.test(link.lemma) ? [link] : [];
   const labelTokens = [nounTokens, nounBefore, verbBefore].find(({ length }) => length > 0) ?? [];
   const head = labelTokens.at(-1);
-  if (!head?.term) return null;
+  if (!head?.term || CHANGE_NOUN_PATTERN.test(head.lemma)) return null;
   const label =
     head.partOfSpeech !== 'VERB'
       ? joinTokens(labelTokens)

@@ -10,11 +10,11 @@ const MIN_NARRATION_SHARE = 0.55;
 export const CONNECTIVE_PATTERN =
   /^(?:(?:But|And|Yet),?|(?:However|Meanwhile|Meantime|Still|Also|Additionally|Moreover|Furthermore|Separately|Nevertheless|Nonetheless|Indeed|Notably|Elsewhere|In addition|In fact|For example|For instance|At the same time|In the meantime),) /;
 const DEPENDENT_PATTERNS = [
-  /^(?:So|Or|Then|Thus|Hence|Instead|Rather|Otherwise|Similarly|Likewise|Such|Another|Others?|Both|Neither|Either|Each|Here|Now|Later|Afterwards?|Even|Not|Nor|Plus|Also|Still|Meanwhile|Meantime|However|Because|Which|What|Why|How|If|Asked|Like|Unlike)\b/,
+  /^(?:So|Or|Then|Thus|Hence|Instead|Rather|Otherwise|Similarly|Likewise|Such|Another|Others?|Both|Neither|Either|Each|Here|Now|Later|Afterwards?|Even|Not|Nor|Plus|Also|Still|Meanwhile|Meantime|However|Because|Which|What|Why|How|If|Asked|Again|Like|Unlike)\b/,
   /^(?:When asked|Of course|As a result|In (?:response|turn|contrast|return|other|short|all|doing so)|By (?:then|contrast|comparison)|On the other|At one point|For (?:now|\w+ part))\b/,
   /^(?:The (?:latter|former,|rest|same|other|two|three|pair)|(?:Some|Many|Most|One|None|All|Several) (?:of th[eo][ms]e?|are|were|have|had|said|say))\b/,
-  /^(?:\S+ ){1,3}(?:later|earlier),/,
-  /\b(?:since then|at the time(?! of)|(?:do|did|done|doing) so|a (?:short )?while ago|the other [$£€\d]|as well\.|, too\.|either\.)/i,
+  /^(?:\S+ ){0,3}(?:later|earlier|after|afterwards?),/i,
+  /\b(?:since then|the above|such (?!as\b)|at the time(?! of)|(?:do|did|done|doing) so|a (?:short )?while ago|the other [$£€\d]|as well\.|, too\.|either\.)/i,
   // A number that has lost its noun: "none of the four has", "18 percent had been restored"
   /\bthe (?:two|three|four|five|six) (?:ha[sd]|have|were|are)\b|(?:^|, )(?:[Oo]nly |[Aa]bout )?[\d.]+(?:%| per ?cent)? (?:ha[sd]|have|w(?:as|ere)|said)\b/,
 ];
@@ -30,26 +30,37 @@ const TIME_NOUN_PATTERN = /^(?:week|weekend|month|year|morning|afternoon|evening
 
 function hasAntecedent(pronoun: string, earlierTokens: Token[], { article }: ArticleSentence): boolean {
   // After a comma a pronoun starts a new clause, as in "Ten were hurt, he said."
-  if (earlierTokens.at(-1)?.text === ',') return false;
+  if (earlierTokens.at(-1)?.text === ',' && !POSSESSIVE_PATTERN.test(pronoun)) return false;
   if (!earlierTokens.some(isVerb) && !POSSESSIVE_PATTERN.test(pronoun)) return false;
   const isPerson = ({ text }: Token) => isSurname(article, text);
   if (SINGULAR_PRONOUN_PATTERN.test(pronoun) && !earlierTokens.some(isPerson)) return false;
+  if (
+    pronoun === 'its' &&
+    earlierTokens.some(isPerson) &&
+    !earlierTokens.some(({ partOfSpeech }) => partOfSpeech === 'NOUN')
+  )
+    return false;
+  const isCommonNoun = ({ partOfSpeech, term }: Token) => partOfSpeech === 'NOUN' && term !== null;
+  if (pronoun === 'it' && earlierTokens.at(-2)?.text === 'to' && !earlierTokens.some(isCommonNoun)) return false;
   // An object pronoun cannot stand for the subject, so it needs a second noun phrase.
   const nounPhraseCount = earlierTokens.filter(
     (token, index) => isNoun(token) && !earlierTokens.slice(index + 1, index + 2).some(isNoun),
   ).length;
-  return nounPhraseCount >= (pronoun === 'him' || pronoun === 'them' ? 2 : 1);
+  const isObject =
+    pronoun === 'him' || pronoun === 'them' || (pronoun === 'it' && earlierTokens.at(-1)?.text.endsWith('ing'));
+  return nounPhraseCount >= (isObject ? 2 : 1);
 }
 
 /** True when the token at `index` points to something outside the sentence. */
 function isDangling(tokens: Token[], index: number, sentence: ArticleSentence): boolean {
   const word = tokens[index]?.text.toLowerCase() ?? '';
   const nextWord = tokens[index + 1]?.lemma ?? '';
+  if (word === 'there') return tokens[index - 1]?.partOfSpeech === 'NOUN' && !/^(?:be|have|will|would)$/.test(nextWord);
   if (PRONOUN_PATTERN.test(word)) return !hasAntecedent(word, tokens.slice(0, index), sentence);
   if (word === 'this') return !TIME_NOUN_PATTERN.test(nextWord);
   if (word === 'those') return !/^(?:who|with|in|of)$/.test(nextWord);
   if (word === 'that') return index === 0 || tokens[index - 1]?.partOfSpeech === 'ADP';
-  return word === 'these';
+  return word === 'these' || word === 'here';
 }
 
 function hasBalancedMarks({ text, start, paragraph }: ArticleSentence): boolean {

@@ -12,10 +12,14 @@ const HALF_PROMINENCE_INDEX = 6;
 const CHANCE_SHARE = 0.2;
 const MAX_REPEATED_TERM_SHARE = 0.5;
 const MAX_PARALLEL_TERM_SHARE = 0.3;
+/** Two outlets' first sentences nearly always tell the same news. */
+const MAX_LEAD_TERM_SHARE = 0.15;
 const FULL_SUPPORT_SHARE = 0.65;
 const SUPPORT_WEIGHT = 0.7;
 /** The first report counts this much less than the last, which knows more. */
 const STALENESS_DISCOUNT = 0.15;
+/** Loaded wording that other reports do not bear out is one outlet's view. */
+const MIN_LOADED_SUPPORT = 0.25;
 const LOADED_WORDING_FACTOR = 0.5;
 /** Notes on the reporting itself. */
 const PROCESS_PATTERN = /\b(?:for comment|to comment|not comment|anonymity|first reported)\b/;
@@ -62,7 +66,7 @@ function createCandidate(sentence: ArticleSentence, articles: ParsedArticle[]): 
 
   let importance = SUPPORT_WEIGHT * support + (1 - SUPPORT_WEIGHT) * getProminence(sentence);
   importance *= 1 - STALENESS_DISCOUNT * getStaleness(sentence.article, articles);
-  if (confirmations.length === 0 && labelFraming(sentence.text).framing !== 'neutral')
+  if (support < MIN_LOADED_SUPPORT && labelFraming(sentence.text).framing !== 'neutral')
     importance *= LOADED_WORDING_FACTOR;
   return { sentence, confirmations, importance, quantityKeys: listQuantityKeys(sentence) };
 }
@@ -76,10 +80,9 @@ export function listCandidates(articles: ParsedArticle[]): Candidate[] {
     .sort((first, second) => second.importance - first.importance);
 }
 
-/** Two outlets' opening sentences, or two sentences with one verb, need fewer shared terms to be the same news. */
+/** Two outlets' sentences with one verb need fewer shared terms to be the same news. */
 function isParallel(first: ArticleSentence, second: ArticleSentence): boolean {
   if (first.article === second.article) return false;
-  if (first.proseIndex === 0 && second.proseIndex === 0) return true;
   return first.tokens.some(
     ({ partOfSpeech, term }) => partOfSpeech === 'VERB' && term !== null && second.terms.has(term),
   );
@@ -93,6 +96,7 @@ export function isRepetition(first: Candidate, second: Candidate): boolean {
     computeTermShare(first.sentence, second.sentence.terms),
     computeTermShare(second.sentence, first.sentence.terms),
   );
+  if (first.sentence.proseIndex === 0 && second.sentence.proseIndex === 0) return share > MAX_LEAD_TERM_SHARE;
   return (
     share > MAX_REPEATED_TERM_SHARE || (share > MAX_PARALLEL_TERM_SHARE && isParallel(first.sentence, second.sentence))
   );

@@ -6,37 +6,40 @@ import { countUnknownReferences } from './references';
 
 const MAX_FACT_WORD_COUNT = 42;
 const IDEAL_FACT_WORD_COUNT = 22;
-const LEAD_SENTENCE_COUNT = 3;
+const OPENING_SENTENCE_COUNT = 6;
 const MIN_SCORE = 0.2;
-const FACTORS = { confirmed: 2, amount: 1.4, consequence: 1.5, quotation: 0.7, unknownReference: 0.6 };
+const FACTORS = { confirmed: 2, amount: 1.4, consequence: 1.7, quotation: 0.7, unknownReference: 0.6 };
 
 /** A guess or a demand is not a fact that another outlet should have carried. */
 const NON_FACT_PATTERN =
-  /\b(?:could|might|may|perhaps|likely|unlikely|seem(?:s|ed)?|appear(?:s|ed)? to|unclear|not (?:yet |immediately )?(?:clear|known)|remains to be|should|must)\b/;
+  /\b(?:could|might|may|perhaps|likely|unlikely|seem(?:s|ed)?|appear(?:s|ed)? to|unclear|not (?:yet |immediately )?(?:clear|known)|remains to be|should|must|similar|then)\b/;
 /** Harm, blame, money and official acts change how a reader judges a story. Synonyms count too. */
 const CONSEQUENCE_TERMS = parseClaim(
   `the deaths, the injuries, the hospital, the damage, the failure, the warning, the error, the violation, the penalty, he was fined,
   the investigation, the inspection, the lawsuit, the arrest, the indictment, the conviction, the accusation, the denial, the admission,
-  the resignation, the ban, the vote, the cost, the subsidy, the donation, the funding, the debt, the layoffs, the unemployment, the poll,
+  the resignation, the ban, the vote, the cost, the subsidy, the donation, the sponsor, the lobbying, the exemption, the funding, the debt, the layoffs, the unemployment, the poll,
   the evidence, the documents, the memo, the records`,
 ).terms;
 
-/** Returns the terms that a reader of the story knows: those in the opening of at least half of `articles`. */
-function collectSubjectTerms(articles: ParsedArticle[]): Set<string> {
-  const openings = articles.map(
-    ({ sentences, prose }) =>
-      new Set([...sentences.slice(0, 1), ...prose.slice(0, LEAD_SENTENCE_COUNT)].flatMap(({ terms }) => [...terms])),
-  );
-  const terms = new Set(openings.flatMap((opening) => [...opening]));
-  return new Set(
-    [...terms].filter((term) => openings.filter((opening) => opening.has(term)).length >= articles.length / 2),
-  );
+/** Returns the terms that most of `articles` use in their first `sentenceCount` sentences. */
+function collectCommonTerms(articles: ParsedArticle[], sentenceCount: number): Set<string> {
+  const countByTerm = new Map<string, number>();
+  for (const { sentenceIndexesByTerm } of articles) {
+    sentenceIndexesByTerm.forEach(([firstIndex = 0], term) => {
+      if (firstIndex < sentenceCount) countByTerm.set(term, (countByTerm.get(term) ?? 0) + 1);
+    });
+  }
+  return new Set([...countByTerm].filter(([, count]) => count > articles.length / 2).map(([term]) => term));
 }
 
 const countTermsIn = ({ terms }: Sentence, otherTerms: Set<string>) =>
   [...terms].filter((term) => otherTerms.has(term)).length;
 
-function scoreFact({ sentence, confirmations, importance }: Candidate, subjectTerms: Set<string>): number {
+function scoreFact(
+  { sentence, confirmations, importance }: Candidate,
+  subjectTerms: Set<string>,
+  knownTerms: Set<string>,
+): number {
   const wordCount = countWords(sentence.text);
   if (wordCount > MAX_FACT_WORD_COUNT || NON_FACT_PATTERN.test(sentence.text)) return 0;
   const isConfirmed = confirmations.length > 0;
@@ -51,21 +54,22 @@ function scoreFact({ sentence, confirmations, importance }: Candidate, subjectTe
 
   const prominence = Math.max(...[sentence, ...confirmations].map(getProminence));
   return (
-    ((importance + prominence) / 2) *
+    ((importance + 3 * prominence) / 4) *
     (isConfirmed ? FACTORS.confirmed : 1) *
     (hasAmount ? FACTORS.amount : 1) *
     (hasConsequence ? FACTORS.consequence : 1) *
     (/["“]/.test(sentence.text) ? FACTORS.quotation : 1) *
-    FACTORS.unknownReference ** countUnknownReferences(sentence, subjectTerms) *
+    FACTORS.unknownReference ** countUnknownReferences(sentence, knownTerms) *
     Math.sqrt(Math.min(1, IDEAL_FACT_WORD_COUNT / wordCount))
   );
 }
 
 /** Returns the candidates that state a concrete fact, the most important first. */
 export function rankFacts(candidates: Candidate[], articles: ParsedArticle[]): Candidate[] {
-  const subjectTerms = collectSubjectTerms(articles);
+  const subjectTerms = collectCommonTerms(articles, OPENING_SENTENCE_COUNT);
+  const knownTerms = collectCommonTerms(articles, Infinity);
   return candidates
-    .map((candidate) => ({ candidate, score: scoreFact(candidate, subjectTerms) }))
+    .map((candidate) => ({ candidate, score: scoreFact(candidate, subjectTerms, knownTerms) }))
     .filter(({ score }) => score >= MIN_SCORE)
     .sort((first, second) => second.score - first.score)
     .map(({ candidate }) => candidate);

@@ -1,13 +1,14 @@
 import type { DraftClaim } from '../analysisDraft';
-import type { ArticleSentence } from '../text/parseArticle';
+import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import { isVerb, type Sentence } from '../text/parseSentences';
 import { CONNECTIVE_PATTERN } from './isStandalone';
 import { findNames, findPerson } from './people';
 
 /** "The move" and its like stand for the previous sentence, whatever was said earlier. */
 const SUMMARIZING_NOUN_PATTERN =
-  /^(?:move|step|news|comment|remark|statement|announcement|development|revelation|incident|episode|issue|matter|situation|idea|figure|number|change|action|effort|claim|response|result|exchange|report|source|person|official|spokes\w+|group|pair|latter)$/;
+  /^(?:move|step|news|comment|remark|statement|announcement|development|revelation|incident|episode|issue|matter|situation|idea|figure|number|change|action|effort|claim|response|result|rise|increase|fall|drop|decline|exchange|report|source|person|official|spokes\w+|group|pair|latter)$/;
 
+const TICKER_PATTERN = / \((?:NYSE|NASDAQ|Nasdaq|LON|OTC\w*): ?[\w.]+\)| \([A-Z]{1,5}\.[A-Z]{1,2}\)/g;
 const COMPARISON_PATTERN = /\b(?:similar|then(?!-)|later(?! this)|eventually|again|instead(?! of)|the same(?!-))\b/;
 
 /**
@@ -27,7 +28,7 @@ export function countUnknownReferences({ text, tokens }: Sentence, knownTerms: R
       phrase.length > 1 || /^(?:of|that|who|to|for|between|by|from)$/.test(followingTokens[length]?.lemma ?? '');
     if (noun?.partOfSpeech !== 'NOUN' || isSpecified) return;
     const isSubject = index < verbIndex;
-    if (isSubject && SUMMARIZING_NOUN_PATTERN.test(noun.lemma)) count += 2;
+    if (isSubject && SUMMARIZING_NOUN_PATTERN.test(noun.lemma)) count += 4;
     else if (noun.term && !knownTerms.has(noun.term)) count += isSubject ? 2 : 1;
   });
   return count;
@@ -37,9 +38,11 @@ export function countUnknownReferences({ text, tokens }: Sentence, knownTerms: R
 export function toDraftClaim(sentence: ArticleSentence, precedingText: string): DraftClaim {
   let text = sentence.text
     .replace(CONNECTIVE_PATTERN, '')
-    .replace(/^([^“"‘]*?)(?<!but|and) also\b/, '$1')
+    .replace(TICKER_PATTERN, '')
+    .replace(/^([^“"‘]*?)(?<!but|and) (?:also|further(?= \w+ed\b))\b/, '$1')
     .replace(/^([^“"‘]*?), (?:however|meanwhile|though)(?:,|(?=[:.]))/, '$1')
-    .replace(/^([^“"‘]*?) added that /, '$1 said that ');
+    .replace(/^([^“"‘]*?) added(?= that |\.$)/, '$1 said')
+    .replace(/^([^“"‘,]*? said), (?=\p{L})/u, '$1 ');
   const mentions = findNames(text);
   for (const mention of mentions.toReversed()) {
     const isFirstMention = mentions.find(({ surname }) => surname === mention.surname) === mention;
@@ -58,9 +61,28 @@ export function toDraftClaim(sentence: ArticleSentence, precedingText: string): 
   };
 }
 
+/** Cuts a name that opens `text` to the surname, when `precedingText` has already given it in full. */
+function shortenOpeningName(text: string, precedingText: string, article: ParsedArticle): string {
+  const [mention] = findNames(text);
+  const person = mention?.start === 0 ? findPerson(article, mention.surname) : null;
+  if (!mention || !person || !precedingText.includes(person.name) || !mention.text.endsWith(person.name)) return text;
+  // The last word is not the family name in every language, so the article must use it that way too.
+  if (
+    !article.prose.some((other) =>
+      findNames(other.text).some((name) => name.isSurnameOnly && name.surname === mention.surname),
+    )
+  )
+    return text;
+  return mention.surname + text.slice(mention.text.length);
+}
+
 /** Like `toDraftClaim`, for sentences that are read one after the other. */
 export function toDraftClaims(selection: { sentence: ArticleSentence }[]): DraftClaim[] {
-  const claims: DraftClaim[] = [];
-  for (const { sentence } of selection) claims.push(toDraftClaim(sentence, claims.map(({ text }) => text).join(' ')));
-  return claims;
+  let precedingText = '';
+  return selection.map(({ sentence }) => {
+    const claim = toDraftClaim(sentence, precedingText);
+    const text = shortenOpeningName(claim.text, precedingText, sentence.article);
+    precedingText += ` ${text}`;
+    return { ...claim, text };
+  });
 }

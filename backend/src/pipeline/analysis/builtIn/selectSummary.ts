@@ -1,19 +1,24 @@
 import { MAX_SUMMARY_WORD_COUNT, splitSearchWords } from '@elsesaid/domain';
+import { labelFraming } from '../framing/labelFraming';
 import { memoize } from '../text/memoize';
-import type { ParsedArticle } from '../text/parseArticle';
-import { countWords, type Sentence } from '../text/parseSentences';
+import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
+import { computeTermShare, countWords, type Sentence } from '../text/parseSentences';
 import type { Candidate } from './listCandidates';
 import { toDraftClaims } from './references';
-import { selectNext } from './selection';
+import { collectTerms, selectNext } from './selection';
 
 const MAX_SENTENCE_COUNT = 3;
 const OPENING_SENTENCE_COUNT = 12;
-const LENGTH_EXPONENT = 0.7;
-const IMPORTANCE_EXPONENT = 0.5;
+const HALF_WEIGHT_INDEX = 1.5;
+const LEAD_LENGTH_EXPONENT = 0.7;
+const SLANTED_LEAD_FACTOR = 0.5;
 const LEAD_FACTOR = 1.3;
 const QUOTATION_FACTOR = 0.8;
-/** Relative to the first sentence, the score that the second and the third need. */
-const MIN_RELATIVE_SCORES = [0, 0.02, 0.25];
+const MAX_TOLD_TERM_SHARE = 0.35;
+/** A third sentence is added only to a summary that is shorter than this. */
+const TARGET_WORD_COUNT = 45;
+
+const getHeadlineFraming = memoize(({ source }: ParsedArticle) => labelFraming(source.title).framing);
 
 const getWordPairs = memoize(({ text }: Sentence) => {
   const words = splitSearchWords(text);
@@ -28,7 +33,10 @@ function weighWordPairs(articles: ParsedArticle[]): Map<string, number> {
     for (const sentence of [...sentences.slice(0, 1), ...prose.slice(0, OPENING_SENTENCE_COUNT)]) {
       for (const pair of getWordPairs(sentence)) {
         if (!seenPairs.has(pair))
-          weightByPair.set(pair, (weightByPair.get(pair) ?? 0) + 2 / (2 + (sentence.proseIndex ?? 0)));
+          weightByPair.set(
+            pair,
+            (weightByPair.get(pair) ?? 0) + 1 / (1 + (sentence.proseIndex ?? 0) / HALF_WEIGHT_INDEX),
+          );
         seenPairs.add(pair);
       }
     }
@@ -36,35 +44,46 @@ function weighWordPairs(articles: ParsedArticle[]): Map<string, number> {
   return weightByPair;
 }
 
+/** The summary opens best with an article's own first sentence, unless that article's headline is slanted. */
+function getLeadFactor({ article, proseIndex }: ArticleSentence): number {
+  const isSlanted = getHeadlineFraming(article) !== 'neutral';
+  return (proseIndex === 0 ? LEAD_FACTOR : 1) * (isSlanted ? SLANTED_LEAD_FACTOR : 1);
+}
+
+function countSummaryWords(selection: Candidate[]): number {
+  return toDraftClaims(selection).reduce((sum, { text }) => sum + countWords(text), 0);
+}
+
 /** Selects the sentences richest in wording that the outlets share, which also passes over one outlet's colouring. */
 export function selectSummary(candidates: Candidate[], articles: ParsedArticle[]): Candidate[] {
   const weightByPair = weighWordPairs(articles);
-  const summary: Candidate[] = [];
-  const getScore = ({ sentence, importance }: Candidate) => {
-    const weight = getWordPairs(sentence).reduce((sum, pair) => sum + (weightByPair.get(pair) ?? 0) ** 2, 0);
-    return (
-      (weight / countWords(sentence.text) ** LENGTH_EXPONENT) *
-      importance ** IMPORTANCE_EXPONENT *
-      (summary.length === 0 && sentence.proseIndex === 0 ? LEAD_FACTOR : 1) *
-      (/["“]/.test(sentence.text) ? QUOTATION_FACTOR : 1)
-    );
-  };
-  const countSummaryWords = (selection: Candidate[]) =>
-    countWords(
-      toDraftClaims(selection)
-        .map(({ text }) => text)
-        .join(' '),
-    );
+  const weighSentence = ({ sentence }: Candidate) =>
+    getWordPairs(sentence).reduce((sum, pair) => sum + (weightByPair.get(pair) ?? 0) ** 2, 0) *
+    (/["“]/.test(sentence.text) ? QUOTATION_FACTOR : 1);
+  const scoreLead = (candidate: Candidate) =>
+    (weighSentence(candidate) / countWords(candidate.sentence.text) ** LEAD_LENGTH_EXPONENT) *
+    Math.sqrt(candidate.importance) *
+    getLeadFactor(candidate.sentence);
+  const scoreAddition = (candidate: Candidate) =>
+    (weighSentence(candidate) / countWords(candidate.sentence.text)) * candidate.importance;
 
-  let firstScore = 0;
-  while (summary.length < MAX_SENTENCE_COUNT) {
-    const remainingWordCount = MAX_SUMMARY_WORD_COUNT - countSummaryWords(summary);
-    const fitting = candidates.filter(({ sentence }) => countWords(sentence.text) <= remainingWordCount);
-    const next = selectNext(fitting, summary, getScore, firstScore * (MIN_RELATIVE_SCORES[summary.length] ?? 1));
-    if (!next || countSummaryWords([...summary, next]) > MAX_SUMMARY_WORD_COUNT) break;
-    if (summary.length === 0) firstScore = getScore(next);
+  const summary: Candidate[] = [];
+  let next = selectNext(candidates, summary, scoreLead, 0);
+  while (
+    next &&
+    summary.length < MAX_SENTENCE_COUNT &&
+    countSummaryWords([...summary, next]) <= MAX_SUMMARY_WORD_COUNT
+  ) {
     summary.push(next);
     for (const pair of getWordPairs(next.sentence)) weightByPair.delete(pair);
+    const remainingWordCount = MAX_SUMMARY_WORD_COUNT - countSummaryWords(summary);
+    const toldTerms = collectTerms(summary);
+    const additions = candidates.filter(
+      ({ sentence }) =>
+        countWords(sentence.text) <= remainingWordCount && computeTermShare(sentence, toldTerms) <= MAX_TOLD_TERM_SHARE,
+    );
+    const isLongEnough = summary.length > 1 && MAX_SUMMARY_WORD_COUNT - remainingWordCount >= TARGET_WORD_COUNT;
+    next = isLongEnough ? undefined : selectNext(additions, summary, scoreAddition, 0);
   }
   return summary;
 }

@@ -4,7 +4,7 @@ import { type Candidate, isRepetition } from './listCandidates';
 import { countUnknownReferences } from './references';
 
 const MAX_TOLD_TERM_SHARE = 0.55;
-const UNKNOWN_REFERENCE_FACTOR = 0.6;
+const UNKNOWN_REFERENCE_FACTOR = 0.7;
 
 export function collectTerms(selection: Candidate[]): Set<string> {
   return new Set(selection.flatMap(({ sentence }) => [...sentence.terms]));

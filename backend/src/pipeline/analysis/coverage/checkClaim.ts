@@ -3,11 +3,11 @@ import type { PartOfSpeech } from 'wink-nlp';
 import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import type { Sentence } from '../text/parseSentences';
 import { findQuotations } from '../text/quotations';
-import { hasConflictingAmount } from './hasConflictingAmount';
+import { hasConflictingAmount, lacksKeyAmount } from './compareAmounts';
 import { countSharedCommonTerms, matchWording, type WordingMatch } from './matchWording';
 
-const MAX_OMITTED_SCORE = 0.365;
-const MIN_REPORTED_SCORE = 0.605;
+const MAX_OMITTED_SCORE = 0.356;
+const MIN_REPORTED_SCORE = 0.59;
 
 const CONTEXT_SENTENCE_COUNT = 2;
 const MIN_CONTEXT_TERM_COUNT = 4;
@@ -18,6 +18,9 @@ const SHARED_NUMBER_BONUS = 0.1;
 /** What one outlet opens with, the others seldom skip. */
 const LEAD_BONUS = 0.1;
 const LEAD_SENTENCE_COUNT = 3;
+const MIN_NEW_TERM_COUNT = 3;
+const MIN_REPORTED_NEW_TERM_SHARE = 0.2;
+const SUBJECT_ONLY_FACTOR = 0.6;
 const ABSENT_DETAIL_PENALTY = 0.05;
 const ABSENT_QUOTATION_PENALTY = 0.25;
 const QUOTATION_RUN_WORD_COUNT = 4;
@@ -59,6 +62,13 @@ function listPresence({ tokens }: Sentence, partOfSpeech: PartOfSpeech, article:
     .map(({ term }) => article.sentenceIndexesByTerm.has(term ?? ''));
 }
 
+/** Of the terms that `claim` adds to the title and first sentence of `article`, returns the share that `article` has. */
+function computeNewTermShare(claim: Sentence, { sentences, prose, sentenceIndexesByTerm }: ParsedArticle): number {
+  const newTerms = [...claim.terms].filter((term) => !sentences[0]?.terms.has(term) && !prose[0]?.terms.has(term));
+  if (newTerms.length < MIN_NEW_TERM_COUNT) return 1;
+  return newTerms.filter((term) => sentenceIndexesByTerm.has(term)).length / newTerms.length;
+}
+
 /** Sums every sign that `article` touches on `claim`. */
 function scoreTraces({ sentence, origin }: Claim, article: ParsedArticle, match: WordingMatch): number {
   const isLead = origin.proseIndex !== null && origin.proseIndex < LEAD_SENTENCE_COUNT;
@@ -83,12 +93,15 @@ function scoreAbsentDetails(sentence: Sentence, article: ParsedArticle): number 
 export function checkClaim(claim: Claim, article: ParsedArticle): ClaimCheck {
   const { sentence } = claim;
   const match = matchWording(sentence, article);
-  const score = match ? scoreTraces(claim, article, match) : 0;
+  // Naming the story's subject is not reporting what the claim says about it.
+  const newTermShare = computeNewTermShare(sentence, article);
+  const score = match ? scoreTraces(claim, article, match) * (newTermShare === 0 ? SUBJECT_ONLY_FACTOR : 1) : 0;
   if (!match || score <= MAX_OMITTED_SCORE) return { status: article.isFullyRead ? 'omitted' : 'unverified' };
-  if (score < MIN_REPORTED_SCORE) return { status: 'unverified' };
+  if (score < MIN_REPORTED_SCORE || newTermShare < MIN_REPORTED_NEW_TERM_SHARE) return { status: 'unverified' };
 
   const isReported =
     score - scoreAbsentDetails(sentence, article) >= MIN_REPORTED_SCORE &&
-    !hasConflictingAmount(sentence, match.sentence);
+    !hasConflictingAmount(sentence, match.sentence) &&
+    !lacksKeyAmount(sentence, article.sentences);
   return isReported ? { status: 'reported', ...match } : { status: 'unverified' };
 }

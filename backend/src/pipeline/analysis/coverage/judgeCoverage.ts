@@ -1,5 +1,6 @@
 import type { OutletCoverage } from '@elsesaid/domain';
 import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
+import { computeTermShare } from '../text/parseSentences';
 import type { ParsedOutlet } from '../text/parseStory';
 import { checkClaim, type Claim } from './checkClaim';
 import { computeSimilarity } from './computeSimilarity';
@@ -8,21 +9,29 @@ import { isClearMatch, type WordingMatch } from './matchWording';
 /** Below this, an article is about another side of the story, and had no reason to mention the claim. */
 const MIN_SAME_SUBJECT_SIMILARITY = 0.3;
 const MAX_ALTERNATIVE_WORDING_COUNT = 3;
+/** Below this, a sentence says much more than the claim, and a match could be with the rest of it. */
+const MIN_ALTERNATIVE_WORDING_SHARE = 0.4;
 
 export type Verdict =
   Exclude<OutletCoverage, { status: 'reported' }> | ({ status: 'reported'; outletId: string } & WordingMatch);
 
 /** Returns the closest sentence of any of `articles` that report `claim`, or null. */
-export function findReport(claim: Claim, articles: ParsedArticle[]): WordingMatch | null {
+function findReport(claim: Claim, articles: ParsedArticle[]): WordingMatch | null {
   if (articles.includes(claim.origin.article)) return { sentence: claim.origin, share: 1 };
   const reports = articles.map((article) => checkClaim(claim, article)).filter((check) => check.status === 'reported');
   return reports.toSorted((first, second) => second.share - first.share)[0] ?? null;
 }
 
+/** Like `findReport`, but only a sentence in which a reader can see the claim counts. */
+export function findClearReport(claim: Claim, articles: ParsedArticle[]): WordingMatch | null {
+  const report = findReport(claim, articles);
+  return report && isClearMatch(claim.sentence, report) ? report : null;
+}
+
 function judgeNonReportingOutlet(
   { id: outletId, articles }: ParsedOutlet,
   claim: Claim,
-  reports: ArticleSentence[],
+  otherWordings: ArticleSentence[],
   firstReportedAt: number,
 ): Verdict {
   if (!articles.every(({ isFullyRead }) => isFullyRead))
@@ -30,7 +39,7 @@ function judgeNonReportingOutlet(
 
   const isAbsent = (article: ParsedArticle) =>
     checkClaim(claim, article).status === 'omitted' &&
-    reports.every((sentence) => checkClaim({ sentence, origin: sentence }, article).status !== 'reported');
+    !otherWordings.some((sentence) => findClearReport({ sentence, origin: sentence }, [article]));
   const laterArticles = articles.filter(({ source }) => source.publishedAt >= firstReportedAt);
   const laterNews = laterArticles.filter(({ isOpinion }) => !isOpinion);
   if (laterArticles.length > 0 && laterNews.length === 0) return { status: 'unverified', outletId, reason: 'opinion' };
@@ -61,8 +70,9 @@ export function judgeCoverage(claim: Claim, outlets: ParsedOutlet[]): Verdict[] 
   // An outlet that matches another outlet's wording of the claim is not accused either.
   const otherWordings = matches
     .filter((match) => match.sentence !== claim.origin && isClearMatch(claim.sentence, match))
-    .slice(0, MAX_ALTERNATIVE_WORDING_COUNT)
-    .map(({ sentence }) => sentence);
+    .map(({ sentence }) => sentence)
+    .filter((sentence) => computeTermShare(sentence, claim.sentence.terms) >= MIN_ALTERNATIVE_WORDING_SHARE)
+    .slice(0, MAX_ALTERNATIVE_WORDING_COUNT);
 
   return outlets.map((outlet, index) => {
     const report = reports[index];

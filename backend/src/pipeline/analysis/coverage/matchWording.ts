@@ -2,6 +2,7 @@ import type { PartOfSpeech } from 'wink-nlp';
 import { memoize } from '../text/memoize';
 import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import type { Sentence } from '../text/parseSentences';
+import { lacksKeyAmount } from './compareAmounts';
 
 const WEIGHT_BY_PART_OF_SPEECH: Partial<Record<PartOfSpeech, number>> = { VERB: 1.5, ADJ: 0.5, ADV: 0.5 };
 /** News sentences put their claim first and its background last. */
@@ -15,6 +16,7 @@ const DISTANT_TERM_CREDIT = 0.2;
 
 const MIN_CLEAR_SHARE = 0.38;
 const MIN_CLEAR_COMMON_TERM_COUNT = 3;
+const PREDICATE_WORD_COUNT = 3;
 
 export interface WordingMatch {
   /** The sentence of the article that comes closest to the claim. */
@@ -73,11 +75,23 @@ export function countSharedCommonTerms(claim: Sentence, sentence: Sentence): num
     .length;
 }
 
-/** True when a reader can see `claim` in the matched sentence, which shared names alone do not achieve. */
-export function isClearMatch(claim: Sentence, { sentence, share }: WordingMatch): boolean {
-  if (share < MIN_CLEAR_SHARE) return false;
+/** True when `sentence` has the main verb of `claim`, or one of the words that complete it. */
+function sharesPredicate({ tokens }: Sentence, sentence: Sentence): boolean {
+  const words = tokens.filter(({ term, partOfSpeech }) => term !== null && partOfSpeech !== 'NUM');
+  const verbIndex = words.findIndex(({ text, partOfSpeech }) => partOfSpeech === 'VERB' && !text.endsWith('ing'));
   return (
+    verbIndex === -1 ||
+    words.slice(verbIndex, verbIndex + PREDICATE_WORD_COUNT).some(({ term }) => sentence.terms.has(term ?? ''))
+  );
+}
+
+/** True when a reader can see `claim` in the matched sentence, which a shared subject alone does not achieve. */
+export function isClearMatch(claim: Sentence, { sentence, share }: WordingMatch): boolean {
+  return (
+    share >= MIN_CLEAR_SHARE &&
     countSharedCommonTerms(claim, sentence) >=
-    Math.min(MIN_CLEAR_COMMON_TERM_COUNT, countSharedCommonTerms(claim, claim) / 2)
+      Math.min(MIN_CLEAR_COMMON_TERM_COUNT, countSharedCommonTerms(claim, claim) / 2) &&
+    sharesPredicate(claim, sentence) &&
+    !lacksKeyAmount(claim, sentence.article.sentences)
   );
 }

@@ -15,6 +15,7 @@ import { findQuotations, foldPunctuation } from './quotations';
 /** A longer body is cut, and then counts as partly read. */
 const MAX_BODY_LENGTH = 60_000;
 const COMPLETE_SENTENCE_PATTERN = /^["“‘']?[\p{Lu}\d].*(?<!\.\.)[.?!]["”’']{0,2}$/u;
+const TITLE_CASE_PATTERN = /^(?!.* \p{Ll}{4})(?:.*? \p{Lu}){4}/u;
 
 export interface Paragraph {
   text: string;
@@ -54,7 +55,8 @@ function appendParagraph(article: ParsedArticle, text: string, sentences: Senten
   const paragraph = { text, quotations: findQuotations(text) };
   for (const sentence of sentences) {
     const { start, tokens, terms } = sentence;
-    const isProse = canBeProse && COMPLETE_SENTENCE_PATTERN.test(sentence.text);
+    const isProse =
+      canBeProse && COMPLETE_SENTENCE_PATTERN.test(sentence.text) && !TITLE_CASE_PATTERN.test(sentence.text);
     const index = article.sentences.length;
     const proseIndex = isProse ? article.prose.length : null;
     const articleSentence = { text: sentence.text, start, tokens, terms, article, paragraph, index, proseIndex };

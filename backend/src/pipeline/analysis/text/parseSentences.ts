@@ -7,7 +7,7 @@ const nlp = winkNlp(model, ['sbd', 'pos']);
 const { its } = nlp;
 
 const ABBREVIATION_PATTERN =
-  /(?:(?:^|[ -])[A-Z]|\b(?:Mrs?|Ms|Dr|Prof|Sens?|Reps?|Govs?|Gen|Lt|Col|Maj|Sgt|Capt|Adm|Rev|St|Mt|No|vs?))\. $/;
+  /(?:(?:^|[ -])[A-Z]|\b(?:Mrs?|Ms|Dr|Prof|Sens?|Reps?|Govs?|Gen|Lt|Col|Maj|Sgt|Capt|Adm|Rev|St|Mt|No|vs?|Jan|Feb|Aug|Sept?|Oct|Nov|Dec))\. $/;
 const MAX_ABBREVIATION_LENGTH = 8;
 /** The tokenizer takes quadratic time on a long run without a space. */
 const OVERLONG_WORD_PATTERN = /\S{100,}/g;

@@ -11,7 +11,7 @@ const FILLER_LEMMAS = new Set(
   also however still just even now then very so too more most much many other such own same well really already only yet
   here there when where why how back up out over about nearly almost around roughly least several not never as ago later
   mr mr. mrs mrs. ms ms. dr dr. thing way include one monday tuesday wednesday thursday friday saturday sunday today
-  yesterday morning afternoon evening night meanwhile`.split(/\s+/),
+  yesterday morning afternoon evening night meanwhile percent pct per cent`.split(/\s+/),
 );
 
 const groupTermByStem = new Map(
@@ -35,7 +35,7 @@ function computeTerm(lemma: string): string | null {
 /** Returns the key that a word shares with its inflections and synonyms, or null for a word without content. */
 export function getTerm(text: string, lemma: string, partOfSpeech: PartOfSpeech): string | null {
   if (text === 'US') return computeTerm('u.s.');
-  if (text !== '%' && !CONTENT_PARTS_OF_SPEECH.has(partOfSpeech)) return null;
+  if (!CONTENT_PARTS_OF_SPEECH.has(partOfSpeech)) return null;
   let term = termByLemma.get(lemma);
   if (term === undefined) {
     if (termByLemma.size === MAX_CACHED_LEMMA_COUNT) termByLemma.clear();

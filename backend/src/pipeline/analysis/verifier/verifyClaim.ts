@@ -11,9 +11,10 @@ const MIN_SUPPORTED_TERM_SHARE = 0.5;
 const NEGATION_PATTERN = /^(?:not|no|never|none|nobody|nothing|neither|nor|without)$/;
 
 /** True when every name in `sentence` is a word of one of `articles`. */
-export function hasOnlyKnownNames({ tokens }: Sentence, articles: ParsedArticle[]): boolean {
-  return tokens.every(({ text, term, partOfSpeech }, index) => {
-    if (!/^\p{Lu}/u.test(text)) return true;
+export function hasOnlyKnownNames(sentence: Sentence, articles: ParsedArticle[]): boolean {
+  return sentence.tokens.every(({ text, start, term, partOfSpeech }, index) => {
+    // The "B" of "$10B" is no name.
+    if (!/^\p{Lu}/u.test(text) || /\d/.test(sentence.text.charAt(start - 1))) return true;
     // Any word can be capitalized at the start of a sentence, so an inflection or a synonym is enough there.
     const isCommonWord = index === 0 && partOfSpeech !== 'PROPN';
     if (isCommonWord && (term === null || articles.some((article) => article.sentenceIndexesByTerm.has(term))))

@@ -1,7 +1,6 @@
 import { type Analysis, type CitedSentence, MAX_SENTENCES_PER_ARTICLE, MAX_SUMMARY_WORD_COUNT } from '@elsesaid/domain';
 import type { AnalysisDraft, DraftClaim } from '../analysisDraft';
-import { findReport } from '../coverage/judgeCoverage';
-import { isClearMatch } from '../coverage/matchWording';
+import { findClearReport } from '../coverage/judgeCoverage';
 import { countWords } from '../text/parseSentences';
 import type { ParsedStory } from '../text/parseStory';
 import { createPassage, findSharedRanges, MAX_PASSAGE_COUNT } from './passages';
@@ -13,8 +12,8 @@ function citeClaim(claim: VerifiedClaim, story: ParsedStory): CitedSentence {
   const matches = story.outlets.flatMap(({ articles }) => {
     const cited = claim.citedSentences.find(({ article }) => articles.includes(article));
     if (cited) return [{ sentence: cited, share: cited === claim.origin ? Infinity : 1 }];
-    const match = findReport(claim, articles);
-    return match && isClearMatch(claim.sentence, match) ? [match] : [];
+    const match = findClearReport(claim, articles);
+    return match ? [match] : [];
   });
   const passages = matches
     .sort((first, second) => second.share - first.share)
