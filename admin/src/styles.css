@@ -3,6 +3,11 @@
 @tailwind utilities;
 
 @layer base {
+  html {
+    /* Keeps a focused field clear of the sticky header. */
+    @apply scroll-pb-12 scroll-pt-36;
+  }
+
   body {
     @apply bg-page text-sm text-body antialiased;
     overflow-wrap: anywhere;

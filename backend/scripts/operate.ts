@@ -39,7 +39,7 @@ const COMMANDS: Record<string, OperatorCommand> = {
 };
 
 async function runOperatorCommand([commandName = '', argument = '', ...extraArguments]: string[]): Promise<void> {
-  const runCommand = COMMANDS[commandName];
+  const runCommand = Object.hasOwn(COMMANDS, commandName) && COMMANDS[commandName];
   if (!runCommand || extraArguments.length > 0) throw new Error(USAGE);
   // The project is never inferred from the credentials, so that a command cannot reach the wrong one.
   const { GCLOUD_PROJECT: projectId } = parseEnvironment(z.object({ GCLOUD_PROJECT: z.string().min(1) }), process.env);

@@ -41,6 +41,7 @@ export const topicInputSchema = z.object({
   category: categorySchema,
   aliases: z
     .array(createLineSchema('Each alias needs a letter or a digit', MAX_TOPIC_NAME_LENGTH))
+    .overwrite((aliases) => [...new Set(aliases)])
     .min(1, 'Enter at least one alias')
     .max(MAX_ALIAS_COUNT, `Use ${MAX_ALIAS_COUNT} aliases or fewer`),
 });

@@ -18,7 +18,10 @@ const needsAttention = ({ outlet, feeds }: OutletEntry) =>
   !outlet.isPaused && (feeds.length === 0 || feeds.some((feed) => ['failing', 'stale'].includes(getFeedStatus(feed))));
 const hasPause = ({ outlet, feeds }: OutletEntry) => outlet.isPaused || feeds.some(({ isPaused }) => isPaused);
 
-const VIEW_FILTERS: Record<string, (entry: OutletEntry) => boolean> = { attention: needsAttention, paused: hasPause };
+function isInView(entry: OutletEntry, view: string): boolean {
+  if (view === 'attention') return needsAttention(entry);
+  return view !== 'paused' || hasPause(entry);
+}
 
 export function OutletsPage() {
   const [searchText, setSearchText] = useSearchParameter('q');
@@ -26,12 +29,12 @@ export function OutletsPage() {
   const query = useOutlets();
   const entries = query.data ?? [];
   const viewOptions = {
-    '': `All ${entries.length}`,
-    attention: `Need attention ${entries.filter(needsAttention).length}`,
-    paused: `Paused ${entries.filter(hasPause).length}`,
+    '': `All (${entries.length})`,
+    attention: `Need attention (${entries.filter(needsAttention).length})`,
+    paused: `Paused (${entries.filter(hasPause).length})`,
   };
   const visibleEntries = entries
-    .filter(VIEW_FILTERS[view] ?? (() => true))
+    .filter((entry) => isInView(entry, view))
     .filter(({ outlet }) => matchesSearch(searchText, [outlet.name, ...outlet.domains]))
     .sort((a, b) => Number(needsAttention(b)) - Number(needsAttention(a)));
 

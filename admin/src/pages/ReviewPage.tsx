@@ -35,7 +35,7 @@ export function ReviewPage() {
               {/* The URL pins the story, so that a new arrival cannot replace it while the editor works on it. */}
               {selectedId !== storyId && <Navigate to={`/review/${selectedId}`} replace />}
               <ReviewList queue={queue} selectedId={selectedId} />
-              <StoryWorkspace storyId={selectedId} />
+              <StoryWorkspace storyId={storyId ?? selectedId} />
             </div>
           );
         }}

@@ -32,12 +32,19 @@ const ACTION_LABELS: Record<AuditAction, string> = {
   'topic.update': 'Edited the topic',
 };
 
-function Subject({ entry: { action, subject } }: { entry: AuditEntry }) {
-  if (action.startsWith('story.')) return <TextLink to={`/stories/${subject.id}`}>{subject.label}</TextLink>;
-  if (action.startsWith('campaign.') && action !== 'campaign.delete') {
-    return <TextLink to={`/campaigns/${subject.id}`}>{subject.label}</TextLink>;
-  }
-  return <span className="font-medium text-heading">{subject.label}</span>;
+function getSubjectPath({ action, subject }: AuditEntry): string | null {
+  if (action.startsWith('story.')) return `/stories/${subject.id}`;
+  return action.startsWith('campaign.') && action !== 'campaign.delete' ? `/campaigns/${subject.id}` : null;
+}
+
+function Subject({ entry }: { entry: AuditEntry }) {
+  const path = getSubjectPath(entry);
+  if (!path) return <span className="font-semibold text-heading">{entry.subject.label}</span>;
+  return (
+    <TextLink to={path} isInline>
+      {entry.subject.label}
+    </TextLink>
+  );
 }
 
 export const AUDIT_COLUMNS: ColumnDef<AuditEntry>[] = [

@@ -1,3 +1,4 @@
+import { LoaderCircle } from 'lucide-react';
 import { Outlet, ScrollRestoration } from 'react-router';
 import { useSession } from '../../hooks/useSession';
 import { useNavigationGuard } from '../../hooks/useUnsavedChanges';
@@ -15,7 +16,15 @@ export function ConsoleLayout() {
   const sessionQuery = useSession();
   const blocker = useNavigationGuard();
   const session = sessionQuery.data;
-  if (sessionQuery.isPending) return null;
+  if (sessionQuery.isPending) {
+    return (
+      <LoaderCircle
+        role="img"
+        aria-label="Loading"
+        className="mx-auto mt-[40vh] text-secondary motion-safe:animate-spin"
+      />
+    );
+  }
 
   if (!session?.editor) {
     return (

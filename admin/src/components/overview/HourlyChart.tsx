@@ -17,7 +17,7 @@ export function HourlyChart({ title, hours }: { title: string; hours: HourlyCoun
   const axisMaximum = computeAxisMaximum(Math.max(...counts));
   return (
     <Card title={title} description={`${formatNumber(total)} in the last ${hours.length} hours`}>
-      <div className="flex gap-3 pb-4 pt-2 text-xs tabular-nums text-secondary">
+      <div className="flex gap-3 pb-4 pr-2 pt-2 text-xs tabular-nums text-secondary">
         <div aria-hidden className="-my-2 flex shrink-0 flex-col justify-between text-right">
           {[axisMaximum, axisMaximum / 2, 0].map((tick) => (
             <span key={tick}>{formatNumber(tick)}</span>

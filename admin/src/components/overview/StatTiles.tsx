@@ -48,7 +48,9 @@ export function StatTiles({ overview }: { overview: Overview }) {
           <>
             <span className="block font-medium">{label}</span>
             <span className="mt-2 flex items-center justify-between">
-              <span className="text-3xl font-bold tabular-nums text-heading">{formatNumber(count)}</span>
+              <span className="whitespace-nowrap text-2xl font-bold tabular-nums text-heading xl:text-3xl">
+                {formatNumber(count)}
+              </span>
               <Icon aria-hidden className={clsx('size-9 shrink-0 rounded-lg p-2', iconClasses)} />
             </span>
             <span className="mt-1 block text-[13px] text-secondary">{note}</span>

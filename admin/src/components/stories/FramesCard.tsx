@@ -1,4 +1,4 @@
-import type { Analysis, Framing, OutletFrame } from '@elsesaid/domain';
+import { type Analysis, type Framing, FRAMING_LABELS, type OutletFrame } from '@elsesaid/domain';
 import { Tag, Undo2 } from 'lucide-react';
 import { Fragment } from 'react';
 import { useWithdrawQuote } from '../../hooks/useStories';
@@ -7,7 +7,6 @@ import { ConfirmButton, DialogButton } from '../ui/DialogButtons';
 import { ExternalLink } from '../ui/Links';
 import { Pill, type Tone } from '../ui/Pill';
 import { FramingDialog } from './FramingDialog';
-import { FRAMING_LABELS } from './framingLabels';
 
 const FRAMING_TONES: Record<Framing, Tone> = {
   neutral: 'neutral',

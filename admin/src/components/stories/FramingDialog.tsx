@@ -1,10 +1,9 @@
-import { framingCorrectionSchema, type OutletFrame } from '@elsesaid/domain';
+import { FRAMING_LABELS, framingCorrectionSchema, type OutletFrame } from '@elsesaid/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useCorrectFraming } from '../../hooks/useStories';
 import { SelectField, TextField } from '../ui/Fields';
 import { FormDialog } from '../ui/FormDialog';
-import { FRAMING_LABELS } from './framingLabels';
 
 interface FramingDialogProps {
   storyId: string;

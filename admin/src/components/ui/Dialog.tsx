@@ -30,7 +30,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps) {
       onCancel={handleDismissal}
       // Browsers ignore a second prevented `cancel` event, so the key itself is handled too.
       onKeyDown={(event) => event.key === 'Escape' && handleDismissal(event)}
-      className="w-[34rem] whitespace-normal rounded-xl bg-white p-6 text-left text-sm font-normal text-body shadow-2xl backdrop:bg-sidebar/50"
+      className="!m-auto w-[34rem] whitespace-normal rounded-xl bg-white p-6 text-left text-sm font-normal text-body shadow-2xl backdrop:bg-sidebar/50"
     >
       <h2 id={titleId} className="mb-4 text-lg font-semibold text-heading">
         {title}

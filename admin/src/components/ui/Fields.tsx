@@ -1,10 +1,12 @@
 import clsx from 'clsx';
+import { ChevronDown } from 'lucide-react';
 import { type ComponentProps, type ReactNode, useId } from 'react';
 import { type FieldError, get, useFormContext, useFormState } from 'react-hook-form';
 
 const CONTROL_CLASSES = clsx(
   'block w-full rounded-lg border border-outline bg-white px-3 text-heading placeholder:text-secondary',
-  'focus-visible:outline-offset-0 disabled:border-line disabled:bg-subtle aria-[invalid=true]:border-danger',
+  'focus-visible:outline-offset-0 disabled:border-line disabled:bg-subtle',
+  'aria-[invalid=true]:border-danger aria-[invalid=true]:outline-danger',
 );
 
 interface FieldProps {
@@ -73,13 +75,16 @@ export function SelectField({ name, label, hint, options }: FieldProps & { optio
   const { frameProps, controlProps } = useField({ name, hint });
   return (
     <FieldFrame label={label} {...frameProps}>
-      <select className={clsx(CONTROL_CLASSES, 'h-10')} {...controlProps}>
-        {Object.entries(options).map(([value, optionLabel]) => (
-          <option key={value} value={value}>
-            {optionLabel}
-          </option>
-        ))}
-      </select>
+      <div className="relative">
+        <select className={clsx(CONTROL_CLASSES, 'h-10 appearance-none pr-9')} {...controlProps}>
+          {Object.entries(options).map(([value, optionLabel]) => (
+            <option key={value} value={value}>
+              {optionLabel}
+            </option>
+          ))}
+        </select>
+        <ChevronDown aria-hidden size={16} className="pointer-events-none absolute right-3 top-3 text-secondary" />
+      </div>
     </FieldFrame>
   );
 }

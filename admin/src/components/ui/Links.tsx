@@ -1,13 +1,19 @@
 import { httpUrlSchema } from '@elsesaid/domain';
+import clsx from 'clsx';
 import { ArrowUpRight } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
-const LINK_CLASSES = 'font-medium text-heading hover:text-primary-strong hover:underline';
+interface TextLinkProps {
+  to: string;
+  /** A link inside a sentence is underlined, so that colour is not its only mark. */
+  isInline?: boolean;
+  children: ReactNode;
+}
 
-export function TextLink({ to, children }: { to: string; children: ReactNode }) {
+export function TextLink({ to, isInline, children }: TextLinkProps) {
   return (
-    <Link to={to} className={LINK_CLASSES}>
+    <Link to={to} className={clsx('font-medium text-primary-strong', isInline ? 'underline' : 'hover:underline')}>
       {children}
     </Link>
   );
@@ -17,7 +23,12 @@ export function TextLink({ to, children }: { to: string; children: ReactNode }) 
 export function ExternalLink({ url, children }: { url: string; children: ReactNode }) {
   if (!httpUrlSchema.safeParse(url).success) return <span className="font-medium text-heading">{children}</span>;
   return (
-    <a href={url} target="_blank" rel="noreferrer" className={LINK_CLASSES}>
+    <a
+      href={url}
+      target="_blank"
+      rel="noreferrer"
+      className="font-medium text-heading hover:text-primary-strong hover:underline"
+    >
       {children}
       <span className="whitespace-nowrap">
         &nbsp;

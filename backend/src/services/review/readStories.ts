@@ -1,7 +1,7 @@
 import type { Story, StoryDetail } from '@elsesaid/domain';
 import { RefusalError } from '../../errors';
 import type { ServerServices } from '../../serverServices';
-import { getAnalysisRecords, getCorrectedAnalysis } from '../analysis/analysisRecord';
+import { getAnalysisRecords, getCorrectedAnalysis, getStoryStatus } from '../analysis/analysisRecord';
 import { getStories } from '../collections';
 import { readStoryArticles } from '../stories/readStoryArticles';
 import { resolveStory } from '../stories/resolveStory';
@@ -30,7 +30,8 @@ export async function readStoryDetail(services: ReadServices, storyId: string): 
   ]);
   const record = recordSnapshot.data();
   return {
-    story,
+    // A run may have finished between the two reads.
+    story: story.status === 'hidden' ? story : { ...story, status: getStoryStatus(record) },
     articles: articles.map(({ id, outlet, title, url, publishedAt }) => ({ id, outlet, title, url, publishedAt })),
     analysis: getCorrectedAnalysis(record),
     flag: record?.flag ?? null,

@@ -26,43 +26,43 @@ async function resolveStories(services: ReadServices, storyIds: string[]) {
   return new Map(await Promise.all(entries));
 }
 
-async function readDueStoryIds(firestore: Firestore, storyIds: string[]): Promise<Set<string>> {
-  if (storyIds.length === 0) return new Set();
-  const references = storyIds.map((id) => getAnalysisRecords(firestore).doc(id));
-  const records = await firestore.getAll(...references, { fieldMask: ['isDue'] });
-  return new Set(records.filter((record) => record.get('isDue')).map(({ id }) => id));
+/** Reads from one snapshot, so that a run that finishes meanwhile cannot appear as flagged and no longer due. */
+function readFlaggedItems(firestore: Firestore): Promise<ReviewItem[]> {
+  return firestore.runTransaction(
+    async (transaction) => {
+      const { docs } = await transaction.get(queryFlaggedStories(firestore).limit(MAX_FLAGGED_STORY_COUNT));
+      if (docs.length === 0) return [];
+      const references = docs.map(({ id }) => getAnalysisRecords(firestore).doc(id));
+      const records = await transaction.getAll(...references, { fieldMask: ['isDue'] });
+      return docs.map((snapshot, index) => ({
+        story: snapshot.data(),
+        isAnalysisDue: records[index]?.get('isDue') === true,
+        reports: [],
+      }));
+    },
+    { readOnly: true },
+  );
 }
 
 export async function readReviewQueue(services: ReadServices): Promise<ReviewQueue> {
-  const { firestore } = services;
-  const [flagged, open] = await Promise.all([
-    queryFlaggedStories(firestore).limit(MAX_FLAGGED_STORY_COUNT).get(),
-    queryOpenReports(firestore).limit(MAX_OPEN_REPORT_COUNT).get(),
+  const [flaggedItems, { docs }] = await Promise.all([
+    readFlaggedItems(services.firestore),
+    queryOpenReports(services.firestore).limit(MAX_OPEN_REPORT_COUNT).get(),
   ]);
-  const flaggedStories = flagged.docs.map((snapshot) => snapshot.data());
-  const reports = open.docs.map((snapshot) => snapshot.data()).sort((a, b) => b.createdAt - a.createdAt);
-  const [reportedStories, dueStoryIds] = await Promise.all([
-    resolveStories(
-      services,
-      reports.map(({ storyId }) => storyId),
-    ),
-    readDueStoryIds(
-      firestore,
-      flaggedStories.map(({ id }) => id),
-    ),
-  ]);
+  const reports = docs.map((snapshot) => snapshot.data()).sort((a, b) => b.createdAt - a.createdAt);
+  const reportedIds = reports.map(({ storyId }) => storyId);
+  const reportedStories = await resolveStories(services, reportedIds);
 
-  const itemsByStoryId = new Map<string, ReviewItem>();
-  for (const story of [...flaggedStories, ...reportedStories.values()]) {
-    if (story) itemsByStoryId.set(story.id, { story, isAnalysisDue: dueStoryIds.has(story.id), reports: [] });
-  }
+  const itemsByStoryId = new Map(flaggedItems.map((item) => [item.story.id, item]));
   for (const report of reports) {
     const story = reportedStories.get(report.storyId);
-    if (story) itemsByStoryId.get(story.id)?.reports.push(report);
+    if (!story) continue;
+    const item = itemsByStoryId.get(story.id) ?? { story, isAnalysisDue: false, reports: [] };
+    itemsByStoryId.set(story.id, { ...item, reports: [...item.reports, report] });
   }
   return {
     items: [...itemsByStoryId.values()].sort((a, b) => b.story.sourceCount - a.story.sourceCount),
-    isTruncated: flagged.size === MAX_FLAGGED_STORY_COUNT || open.size === MAX_OPEN_REPORT_COUNT,
+    isTruncated: flaggedItems.length === MAX_FLAGGED_STORY_COUNT || reports.length === MAX_OPEN_REPORT_COUNT,
   };
 }
 

@@ -24,5 +24,5 @@ export async function editTopic(
   if (topics.some(({ id, name }) => id !== input.id && normalizeName(name) === normalizeName(input.name))) {
     throw new RefusalError('already-exists', 'Another topic has this name', { field: 'name' });
   }
-  await saveTopic(services, { ...input, id: input.id ?? collection.doc().id, aliases: [...new Set(input.aliases)] });
+  await saveTopic(services, { ...input, id: input.id ?? collection.doc().id });
 }
