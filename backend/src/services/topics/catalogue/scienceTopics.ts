@@ -133,4 +133,5 @@ export const SCIENCE_TOPICS: CatalogueEntry[] = [
     name: 'Research funding',
     aliases: ['research funding', 'science funding', 'research grants', 'peer review', 'National Science Foundation'],
   },
+  { id: 'nobel-prizes', name: 'Nobel prizes', aliases: ['Nobel'] },
 ];
