@@ -6,19 +6,20 @@ import { createWideComparison } from '../wideComparison';
 const FEED_QUERY_URL = /documents:runQuery/;
 const ANALYSIS_URL = /\/analysis$/;
 const CORS_HEADERS = { 'access-control-allow-origin': '*' };
+const STORY_SCROLL_DISTANCE = 640;
 const WIDE_OUTLET_COUNT = 200;
 
 const replyWith = (status, json) => (route) => route.fulfill({ status, json, headers: CORS_HEADERS });
 const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 const pressTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 const waitForText = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
-const scrollToText = (page, text) =>
-  page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
-const closeSheet = (page) => page.getByRole('button', { name: 'Close', exact: true }).click();
 const findLeakStory = () => findStory((story) => /Aldern/.test(story.headline) && story.sourceCount >= 5);
+
+async function closeSheet(page) {
+  const closeButton = page.getByRole('button', { name: 'Close', exact: true });
+  await closeButton.click();
+  await closeButton.waitFor({ state: 'detached' });
+}
 
 async function openStory(page, story, expectedText) {
   await page.evaluate((url) => globalThis.elsesaidServices.device.emitLink(url), `elsesaid://story/${story.id}`);
@@ -102,7 +103,8 @@ export const scenes = [
       await pressButton(page, /Reported by/);
       await capture('story-citation');
       await closeSheet(page);
-      await scrollToText(page, 'Full story');
+      await page.getByText('Summary', { exact: true }).hover();
+      await page.mouse.wheel(0, STORY_SCROLL_DISTANCE);
       await capture('story-full');
       await pressButton(page, 'Report a problem');
       await page.getByRole('radio').nth(2).click();
