@@ -5,8 +5,8 @@ import { StoryLoader } from '../components/story/StoryLoader';
 import { Header } from '../components/ui/Header';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen, ScreenScrollView } from '../components/ui/Screen';
+import { shareStory } from '../hooks/share';
 import { useComparison } from '../hooks/useComparison';
-import { useShareStory } from '../hooks/useShareStory';
 import type { CompareSection, ScreenProps } from '../navigation/routes';
 
 function CompareBody({ story, section }: { story: Story; section: CompareSection }) {
@@ -21,7 +21,6 @@ function CompareBody({ story, section }: { story: Story; section: CompareSection
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>) {
   const { storyId, section = 'outlets' } = route.params;
-  const shareStory = useShareStory();
   return (
     <StoryLoader storyId={storyId}>
       {(story, banner) => (

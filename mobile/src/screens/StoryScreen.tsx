@@ -12,16 +12,15 @@ import { Header } from '../components/ui/Header';
 import { IconButton } from '../components/ui/IconButton';
 import { RefreshControl } from '../components/ui/RefreshControl';
 import { Screen, ScreenScrollView } from '../components/ui/Screen';
+import { shareStory } from '../hooks/share';
 import { useComparison } from '../hooks/useComparison';
 import { useRecordStoryOpened } from '../hooks/useRecordStoryOpened';
 import { useSavedStoryContent } from '../hooks/useSavedStoryContent';
-import { useShareStory } from '../hooks/useShareStory';
 import { refreshOpenStory } from '../hooks/useStory';
 import type { ScreenProps } from '../navigation/routes';
 
 function FoundStory({ story, banner }: { story: Story; banner: ReactNode }) {
   const navigation = useNavigation();
-  const shareStory = useShareStory();
   const state = useComparison(story);
   useRecordStoryOpened(story);
   const canCompare = state.status === 'ready' && state.comparison.headlines.length >= MIN_ANALYSIS_SOURCE_COUNT;

@@ -4,6 +4,7 @@ import { subscribeToUserId } from '../api/auth';
 import { createUserStore } from './createUserStore';
 import { queryClient } from './queryClient';
 import { signOut, startSession, useSessionStore } from './sessionStore';
+import { showToast, useToastStore } from './toastStore';
 import { getUserStorage } from './userStorage';
 
 jest.mock('../api/auth', () => ({ subscribeToUserId: jest.fn(() => () => {}), signOutOfFirebase: async () => {} }));
@@ -51,4 +52,17 @@ it('drops a write that arrives after sign-out', async () => {
   await signOut();
   await storage.setItem('late', 'value');
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+it('gives the next user nothing that was set while signed out', async () => {
+  await signOut();
+  useDraftStore.setState({ text: 'Restored by a late callback' });
+  await emitFirebaseUser('bob');
+  expect(useDraftStore.getState().text).toBe('');
+});
+
+it('dismisses the toast on sign-out', async () => {
+  showToast({ message: 'Draft discarded' });
+  await signOut();
+  expect(useToastStore.getState().toast).toBeNull();
 });

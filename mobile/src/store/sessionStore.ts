@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { signOutOfFirebase, subscribeToUserId } from '../api/auth';
 import { loadUserStores, resetUserStores } from './createUserStore';
 import { persistQueryCache, queryClient } from './queryClient';
+import { dismissToast } from './toastStore';
 import { getActiveUserId, removeAllUserKeys, setActiveUserId } from './userStorage';
 
 const SESSION_KEY = 'session:userId';
@@ -26,6 +27,7 @@ function unloadUser(): void {
   stopPersistingQueries?.();
   queryClient.clear();
   resetUserStores();
+  dismissToast();
 }
 
 async function switchUser(userId: string | null): Promise<void> {
@@ -37,6 +39,8 @@ async function switchUser(userId: string | null): Promise<void> {
       await AsyncStorage.removeItem(SESSION_KEY);
     }
     if (userId !== null) {
+      // Loading merges into the current state, which a late callback of the previous user may have changed.
+      resetUserStores();
       setActiveUserId(userId);
       [stopPersistingQueries] = await Promise.all([
         persistQueryCache(userId),
