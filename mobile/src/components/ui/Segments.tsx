@@ -22,12 +22,12 @@ export function Segments<Value extends string>({ options, value, onChange }: Seg
             onPress={() => onChange(option.value)}
             className="min-h-11 shrink grow py-1"
           >
-            <View className={clsx('grow justify-center rounded-xl px-2 py-1', isSelected && 'bg-card')}>
+            <View className={clsx('grow justify-center rounded-xl px-1 py-1', isSelected && 'bg-card')}>
               <Text
                 variant="caption"
                 weight="bold"
                 color={isSelected ? 'heading' : 'secondary'}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.2}
                 className="text-center"
               >
                 {option.label}
