@@ -96,7 +96,9 @@ function readCountSubject({ nounTokens }: Quantity, tokensBefore: Token[], token
 /** Reads "a $4 million fine", "a fine of $4 million" and "will cost $4 million". */
 function readMoneySubject({ unit, nounTokens }: Quantity, tokensBefore: Token[]): Subject | null {
   const [noun, link] = tokensBefore.slice(-2);
-  const nounBefore = noun?.partOfSpeech === 'NOUN' && /^(?:of|at)$/.test(link?.text ?? '') ? [noun] : [];
+  // The model tags "fine" as an adjective here.
+  const nounBefore =
+    (noun?.partOfSpeech === 'NOUN' || noun?.lemma === 'fine') && /^(?:of|at)$/.test(link?.text ?? '') ? [noun] : [];
   const verbBefore = link && /^(?:cost|fine|raise|pay)$/.test(link.lemma) ? [link] : [];
   const labelTokens = [nounTokens, nounBefore, verbBefore].find(({ length }) => length > 0) ?? [];
   const head = labelTokens.at(-1);

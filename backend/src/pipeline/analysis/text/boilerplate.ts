@@ -13,7 +13,7 @@ const BOILERPLATE_PATTERNS = [
   // Captions and credits
   /\b(?:getty images|(?:image|media|photo|toggle) (?:caption|copyright|credit|source)|(?:file|ap) photo|photo(?:graph)? by|pictured|shutterstock)\b/i,
   /^(?:file|photo|image|video|watch|listen|related|read|also read|see also|more|update|correction|editor['’]s note)\b ?[-–—:]/i,
-  /\b(?:photo(?:graph)?|credit|source): |\/ ?(?:AP|AFP|EPA|Reuters|REUTERS)\b|\b(?:REUTERS|AFP|AP) ?\/|[,(] ?(?:left|right|cent(?:er|re))[,)]/,
+  /\b(?:[Pp]hoto(?:graph)?|[Cc]redit|Source): |\/ ?(?:AP|AFP|EPA|Reuters|REUTERS)\b|\b(?:REUTERS|AFP|AP) ?\/|[,(] ?(?:left|right|cent(?:er|re))[,)]/,
   /\b(?:speaks|attends|poses?|arrives|gestures|walks?|stands?|holds?|listens|waves|is seen|are seen)\b.*\b\d{1,2}, 20\d\d\.?$/,
   // Promotion and legal text
   /\b(?:newsletters?|your inbox|click here|read more|continue reading|sign up (?:for|to|here)|subscribe (?:to|now|for|today)|follow us)\b/i,

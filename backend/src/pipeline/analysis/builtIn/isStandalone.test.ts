@@ -1,0 +1,35 @@
+import { describe, expect, it } from 'vitest';
+import { createSourceArticle, FERRY_LEAD } from '../../../../test/sourceArticles';
+import { parseArticle } from '../text/parseArticle';
+import { isStandalone } from './isStandalone';
+
+const checkLastSentence = (paragraph: string) =>
+  isStandalone(parseArticle(createSourceArticle('herald', [paragraph])).prose.at(-1)!);
+
+describe('isStandalone', () => {
+  it.each([
+    FERRY_LEAD,
+    'Captain Ivo Marsh said that he had never seen thicker fog.',
+    'However, the operator will refund every ticket this week.',
+    'The operator said that its other boats would sail as usual.',
+  ])('accepts "%s"', (input) => {
+    expect(checkLastSentence(input)).toBe(true);
+  });
+
+  it.each([
+    { name: 'a subject pronoun', input: 'He has commanded the ferry for nine years.' },
+    { name: 'a pronoun in the attribution', input: 'The hull was holed in two places, she said.' },
+    { name: 'an object pronoun', input: 'Divers will try to reach them on Tuesday morning.' },
+    { name: 'a demonstrative', input: 'This route carries most of the island’s food.' },
+    { name: 'a connective that cannot be cut', input: 'Instead, the operator hired a smaller boat from Norway.' },
+    { name: 'a number without its noun', input: 'By noon, only 18 percent had been refunded to passengers.' },
+    { name: 'a caption', input: 'Passengers wave as a lifeboat enters the harbour at Inverlow.' },
+    { name: 'an address to the reader', input: 'You can find the new timetable on the operator’s website.' },
+    {
+      name: 'a sentence inside a quotation',
+      input: '“It was dark. The crew handed out life jackets to all the children.”',
+    },
+  ])('rejects $name', ({ input }) => {
+    expect(checkLastSentence(input)).toBe(false);
+  });
+});

@@ -1,0 +1,33 @@
+import { describe, expect, it } from 'vitest';
+import { createSourceArticle } from '../../../../test/sourceArticles';
+import { parseArticle } from '../text/parseArticle';
+import { toDraftClaims } from './references';
+
+const INTRODUCTION = 'Nora Quill, a marine engineer, said that the hull was sound.';
+
+function editSentences(context: string, ...texts: string[]): string[] {
+  const { prose } = parseArticle(createSourceArticle('herald', [context, ...texts]));
+  return toDraftClaims(prose.slice(-texts.length).map((sentence) => ({ sentence }))).map(({ text }) => text);
+}
+
+describe('toDraftClaims', () => {
+  it.each([
+    { input: 'But the operator will refund tickets.', expected: 'The operator will refund tickets.' },
+    { input: 'The operator, however, will refund tickets.', expected: 'The operator will refund tickets.' },
+    { input: 'The operator also cancelled two sailings.', expected: 'The operator cancelled two sailings.' },
+    { input: 'Quill inspected the rudder.', expected: 'Nora Quill, a marine engineer, inspected the rudder.' },
+  ])('turns "$input" into "$expected"', ({ input, expected }) => {
+    expect(editSentences(INTRODUCTION, input)).toEqual([expected]);
+  });
+
+  it('introduces a person only once', () => {
+    expect(editSentences(INTRODUCTION, 'Quill inspected the rudder.', 'Nora Quill found a crack.').at(-1)).toBe(
+      'Quill found a crack.',
+    );
+  });
+
+  it('leaves a surname that two people share', () => {
+    const context = `${INTRODUCTION} Peter Quill said that the deck was wet.`;
+    expect(editSentences(context, 'Quill inspected the rudder.')).toEqual(['Quill inspected the rudder.']);
+  });
+});
