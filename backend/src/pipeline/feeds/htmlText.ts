@@ -4,10 +4,12 @@ const BLOCK_TAG = /^(p|div|br|hr|li|ul|ol|dd|dt|h[1-6]|blockquote|pre|tr|section
 const CELL_TAG = /^t[dh]$/;
 const NON_PROSE_TAG = /^(script|style|template|svg|figcaption|button)$/;
 // Control characters other than white space, soft hyphens, zero-width spaces and bidirectional overrides.
-const INVISIBLE_CHARACTER = /(?!\s)\p{Cc}|[\u00ad\u200b\u202a-\u202e\u2066-\u2069]/gu;
+const INVISIBLE_CHARACTER = /[^\P{Cc}\s]|[\u00ad\u200b\u202a-\u202e\u2066-\u2069]/gu;
+// A single space, which is nearly all white space, needs no replacement.
+const IRREGULAR_WHITE_SPACE = /\s{2,}|[^\S ]/g;
 
 function cleanText(text: string): string {
-  return text.replace(INVISIBLE_CHARACTER, '').replace(/\s+/g, ' ').trim().normalize();
+  return text.replace(INVISIBLE_CHARACTER, '').replace(IRREGULAR_WHITE_SPACE, ' ').trim().normalize();
 }
 
 /** Returns the plain text of each block of `html`. */

@@ -89,3 +89,33 @@ it('names a truncated JSON feed as malformed', () => {
 it('accepts a feed without items', () => {
   expect(parseFeed(renderRss(), FEED_URL)).toEqual([]);
 });
+
+it('reads the fields that follow an unclosed HTML tag', () => {
+  const document = renderRss({ description: 'A tank<br>leaked.', title: 'Docks close', link: '/docks' });
+  expect(parseFeed(document, FEED_URL)).toMatchObject([{ title: 'Docks close', description: 'A tank leaked.' }]);
+});
+
+it('decodes the entities of a link once', () => {
+  expect(parseItem({ link: '/docks?a=1&amp;copy=2&reg=3' }).url).toBe('https://news.example/docks?a=1&copy=2&reg=3');
+});
+
+it('reads an Atom title in XHTML', () => {
+  const title = '<title type="xhtml"><div xmlns="http://www.w3.org/1999/xhtml">Docks <b>close</b></div></title>';
+  expect(parseFeed(DOCUMENTS.Atom.replace(/<title>.*<\/title>/, title), FEED_URL)[0].title).toBe('Docks close');
+});
+
+it('reads Atom elements that have a namespace prefix', () => {
+  const document = DOCUMENTS.Atom.replace(/<\/?/g, '$&atom:');
+  expect(parseFeed(document, FEED_URL)).toEqual(parseFeed(DOCUMENTS.Atom, FEED_URL));
+});
+
+it('skips a JSON item of the wrong type', () => {
+  expect(parseFeed(DOCUMENTS.JSON.replace('[', '[null, {"title": 1},'), FEED_URL)).toHaveLength(1);
+});
+
+it.each([
+  { name: 'too many elements', description: '<br/>'.repeat(200_000) },
+  { name: 'too deep nesting', description: '<div>'.repeat(500) },
+])('refuses a feed with $name', ({ description }) => {
+  expect(() => parseItem({ description })).toThrow('too complex');
+});

@@ -1,9 +1,12 @@
-import { type AnyFeed, type AtomFeed, DetectError, type JsonFeed, parseFeed, type RssFeed } from 'feedsmith';
+import { z } from 'zod';
 import { FetchError } from './fetchError';
+import { findChildren, parseXml, readAttribute, readChildText, readText, type XmlElement } from './xmlElement';
 
 const MAX_FEED_ITEM_COUNT = 500;
 const HTML_DOCUMENT_START = /^\s*<(!doctype html|html)/i;
+const JSON_DOCUMENT_START = /^\s*\{/;
 const JSON_FEED_MARKER = 'jsonfeed.org';
+const XML_FEED_ROOT = /^(\w+:)?(rss|feed|rdf)$/;
 const XML_FEED_END = /<\/(\w+:)?(rss|feed|rdf)\s*>/i;
 
 /** An item in any feed format, with its fields as the publisher wrote them. */
@@ -17,40 +20,67 @@ export interface FeedEntry {
   baseLinks: (string | undefined)[];
 }
 
-type RssItem = RssFeed.Item<string>;
+const readBaseLinks = (...elements: XmlElement[]) => elements.map((element) => readAttribute(element, 'xml:base'));
+const hasImageType = ({ attributes }: XmlElement) => attributes.type?.startsWith('image/');
+const getWidth = ({ attributes }: XmlElement) => Number(attributes.width) || 0;
 
-function findMediaImage(media: RssItem['media']): string | undefined {
-  const contents = [...(media?.contents ?? []), ...(media?.groups?.[0]?.contents ?? [])];
-  const images = contents.filter(({ medium, type }) => (medium ?? type ?? 'image').startsWith('image'));
-  const widestImage = images.toSorted((first, second) => (second.width ?? 0) - (first.width ?? 0))[0];
-  return widestImage?.url ?? media?.thumbnails?.[0]?.url;
+function findMediaImage(item: XmlElement): string | undefined {
+  const [widestImage] = [item, ...findChildren(item, 'media:group')]
+    .flatMap((parent) => findChildren(parent, 'media:content'))
+    .filter(({ attributes: { medium, type } }) => (medium ?? type ?? 'image').startsWith('image'))
+    .sort((first, second) => getWidth(second) - getWidth(first));
+  return readAttribute(widestImage, 'url') ?? readAttribute(findChildren(item, 'media:thumbnail')[0], 'url');
 }
 
-function readRssItem(item: RssItem, feedBaseLink?: string): FeedEntry {
-  const guidLink =
-    item.guid?.isPermaLink !== false && item.guid?.value?.startsWith('http') ? item.guid.value : undefined;
-  return {
-    title: item.title ?? item.dc?.titles?.[0],
-    link: item.feedburner?.origLink ?? item.link ?? guidLink,
-    date: item.pubDate ?? item.dc?.dates?.[0] ?? item.atom?.published ?? item.atom?.updated,
-    summary: item.description ?? item.content?.encoded,
-    imageLink: findMediaImage(item.media) ?? item.enclosures?.find(({ type }) => type?.startsWith('image/'))?.url,
-    baseLinks: [feedBaseLink, item.xml?.base],
-  };
+function readPermalink(item: XmlElement): string | undefined {
+  const guids = findChildren(item, 'guid').filter(({ attributes }) => attributes.isPermaLink !== 'false');
+  return guids.map(readText).find((guid) => guid.startsWith('http'));
 }
 
-function readAtomEntry(entry: AtomFeed.Entry<string>, feedBaseLink?: string): FeedEntry {
-  return {
-    title: entry.title?.value,
-    link: entry.feedburner?.origLink ?? entry.links?.find(({ rel = 'alternate' }) => rel === 'alternate')?.href,
-    date: entry.published ?? entry.updated,
-    summary: entry.summary?.value ?? entry.content?.value,
-    imageLink: findMediaImage(entry.media) ?? entry.links?.find(({ type }) => type?.startsWith('image/'))?.href,
-    baseLinks: [feedBaseLink, entry.xml?.base],
-  };
+function readRssEntries(root: XmlElement): FeedEntry[] {
+  // RSS 2.0 has its items in the channel, and RSS 1.0 beside it.
+  const items = [root, ...findChildren(root, 'channel')].flatMap((parent) => findChildren(parent, 'item'));
+  return items.slice(0, MAX_FEED_ITEM_COUNT).map((item) => ({
+    title: readChildText(item, 'title', 'dc:title'),
+    link: readChildText(item, 'feedburner:origlink', 'link') ?? readPermalink(item),
+    date: readChildText(item, 'pubdate', 'dc:date', 'atom:published', 'atom:updated', 'a10:updated'),
+    summary: readChildText(item, 'description', 'content:encoded'),
+    imageLink: findMediaImage(item) ?? readAttribute(findChildren(item, 'enclosure').find(hasImageType), 'url'),
+    baseLinks: readBaseLinks(root, item),
+  }));
 }
 
-function readJsonItem(item: JsonFeed.Item<string>): FeedEntry {
+function readAtomEntries(root: XmlElement): FeedEntry[] {
+  const prefix = root.name.replace(/feed$/, '');
+  const entries = findChildren(root, `${prefix}entry`);
+  return entries.slice(0, MAX_FEED_ITEM_COUNT).map((entry) => {
+    const links = findChildren(entry, `${prefix}link`);
+    const pageLink = links.find(({ attributes: { rel = 'alternate' } }) => rel === 'alternate');
+    return {
+      title: readChildText(entry, `${prefix}title`),
+      link: readChildText(entry, 'feedburner:origlink') ?? readAttribute(pageLink, 'href'),
+      date: readChildText(entry, `${prefix}published`, `${prefix}updated`),
+      summary: readChildText(entry, `${prefix}summary`, `${prefix}content`),
+      imageLink: findMediaImage(entry) ?? readAttribute(links.find(hasImageType), 'href'),
+      baseLinks: readBaseLinks(root, entry),
+    };
+  });
+}
+
+// A field of another type is ignored, so that one odd item does not fail the feed.
+const jsonItemSchema = z.record(z.string(), z.string().min(1).optional().catch(undefined)).catch({});
+const jsonFeedSchema = z.object({ items: z.array(z.unknown()).default([]) });
+
+function parseJsonItems(text: string): unknown[] {
+  try {
+    return jsonFeedSchema.parse(JSON.parse(text)).items;
+  } catch {
+    throw new FetchError('malformedFeed', 'Body is not well-formed JSON Feed');
+  }
+}
+
+function readJsonEntry(value: unknown): FeedEntry {
+  const item = jsonItemSchema.parse(value);
   return {
     title: item.title,
     link: item.url,
@@ -61,23 +91,14 @@ function readJsonItem(item: JsonFeed.Item<string>): FeedEntry {
   };
 }
 
-function parseDocument(text: string): AnyFeed {
-  if (HTML_DOCUMENT_START.test(text)) throw new FetchError('notAFeed', 'Body is an HTML page');
-  try {
-    return parseFeed(text, { maxItems: MAX_FEED_ITEM_COUNT });
-  } catch (error) {
-    if (error instanceof DetectError && !text.includes(JSON_FEED_MARKER)) {
-      throw new FetchError('notAFeed', `Body is not RSS, Atom or JSON Feed: length=${text.length}`);
-    }
-    throw new FetchError('malformedFeed', 'Body is not well-formed XML or JSON');
-  }
-}
-
 export function readFeedEntries(text: string): FeedEntry[] {
-  const { format, feed } = parseDocument(text);
-  if (format === 'json') return (feed.items ?? []).map(readJsonItem);
+  if (HTML_DOCUMENT_START.test(text)) throw new FetchError('notAFeed', 'Body is an HTML page');
+  if (JSON_DOCUMENT_START.test(text) && text.includes(JSON_FEED_MARKER)) {
+    return parseJsonItems(text).slice(0, MAX_FEED_ITEM_COUNT).map(readJsonEntry);
+  }
+  const root = parseXml(text).find(({ name }) => XML_FEED_ROOT.test(name));
+  if (!root) throw new FetchError('notAFeed', `Body is not RSS, Atom or JSON Feed: length=${text.length}`);
   // The XML parser accepts a truncated document, whose last item may hold half a title or link.
   if (!XML_FEED_END.test(text)) throw new FetchError('malformedFeed', 'Body ends before the closing root tag');
-  if (format === 'atom') return (feed.entries ?? []).map((entry) => readAtomEntry(entry, feed.xml?.base));
-  return (feed.items ?? []).map((item) => readRssItem(item, feed.xml?.base));
+  return root.name.endsWith('feed') ? readAtomEntries(root) : readRssEntries(root);
 }
