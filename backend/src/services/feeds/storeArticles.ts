@@ -1,9 +1,8 @@
-import { type Article, type Category, DAY_MS, type Outlet } from '@elsesaid/domain';
-import { type Firestore, Timestamp } from 'firebase-admin/firestore';
+import type { Article, Category, Outlet } from '@elsesaid/domain';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { ChangedItem } from '../../pipeline/feeds/itemChanges';
 import { getArticles } from '../collections';
 
-const ARTICLE_RETENTION_MS = 90 * DAY_MS;
 const MAX_EARLIER_TITLE_COUNT = 10;
 
 interface ItemOrigin {
@@ -12,10 +11,7 @@ interface ItemOrigin {
   seenAt: number;
 }
 
-function createArticle(
-  item: ChangedItem,
-  { outlet, feedCategory, seenAt }: ItemOrigin,
-): Article & { expiresAt: Timestamp } {
+function createArticle(item: ChangedItem, { outlet, feedCategory, seenAt }: ItemOrigin): Article {
   return {
     id: item.articleId,
     storyId: null,
@@ -30,7 +26,6 @@ function createArticle(
     imageUrl: item.imageUrl,
     feedCategory,
     isPending: true,
-    expiresAt: Timestamp.fromMillis(seenAt + ARTICLE_RETENTION_MS),
   };
 }
 
