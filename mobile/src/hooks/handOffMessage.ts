@@ -1,5 +1,4 @@
 import { buildMailtoUrl, type Campaign, type Message } from '@elsesaid/domain';
-import { getSiteUrl } from '../platform/openLink';
 import { getServices } from '../platform/services';
 import { startHandoff } from '../store/activityStore';
 import { showToast } from '../store/toastStore';
@@ -12,10 +11,6 @@ function handOff(
   openApp: () => Promise<void>,
 ): Promise<boolean> {
   return startHandoff({ campaignId: id, campaignTitle: title, method, message }, openApp);
-}
-
-function reportShareFailure(): void {
-  showToast({ message: 'Couldn’t open the share sheet' });
 }
 
 export async function openMailApp(campaign: Campaign, message: Message): Promise<MailAppResult> {
@@ -33,15 +28,4 @@ export async function openOfficialForm(campaign: Campaign, message: Message | nu
 /** Asks "Did you send it?" about a message that the user copied out of the app. */
 export async function confirmManualSend(campaign: Campaign, message: Message): Promise<void> {
   await handOff(campaign, message, async () => undefined);
-}
-
-/** Asks no question afterwards, because the user may only have copied the text. */
-export function shareMessage({ subject, body }: Message): void {
-  getServices().device.share(`${subject}\n\n${body}`).catch(reportShareFailure);
-}
-
-export function shareCampaign({ id, title }: Campaign): void {
-  getServices()
-    .device.share(`${title}\n${getSiteUrl(`/campaign/${id}`)}`)
-    .catch(reportShareFailure);
 }

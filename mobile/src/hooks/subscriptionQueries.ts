@@ -22,7 +22,10 @@ export async function submitReceipts(userId: string, receipts: Receipt[]): Promi
   const userQuery = getUserQuery(userId);
   // A read that started before the verification would otherwise overwrite its result.
   if (queryClient.isFetching(userQuery)) await queryClient.prefetchQuery({ ...userQuery, staleTime: 0 });
+  const previousTier = queryClient.getQueryData(userQuery.queryKey)?.tier;
   queryClient.setQueryData(userQuery.queryKey, (user) => user && { ...user, ...entitlement });
+  // Responses can arrive out of order, so the user's document confirms a change of tier.
+  if (previousTier !== entitlement.tier) void queryClient.invalidateQueries(userQuery);
   return verification;
 }
 

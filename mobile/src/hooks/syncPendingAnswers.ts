@@ -2,6 +2,7 @@ import type { Activity } from '@elsesaid/domain';
 import { recordActivity } from '../api/activities';
 import { hasErrorCode, isOfflineError } from '../api/apiError';
 import { listPendingAnswers, settleAnswer, useActivityStore } from '../store/activityStore';
+import { createSerialRunner } from '../store/createSerialRunner';
 import { queryClient } from '../store/queryClient';
 import { getActiveUserId } from '../store/userStorage';
 import { CAMPAIGNS_QUERY_KEY, getActivitiesQuery } from './campaignQueries';
@@ -38,10 +39,9 @@ async function sendPendingAnswers(): Promise<void> {
   }
 }
 
-let lastSync = Promise.resolve();
+const runSerially = createSerialRunner();
 
 /** Sends each pending answer once, after any sync in progress, so that answers arrive in order. Never rejects. */
 export function syncPendingAnswers(): Promise<void> {
-  lastSync = lastSync.then(sendPendingAnswers);
-  return lastSync;
+  return runSerially(sendPendingAnswers);
 }

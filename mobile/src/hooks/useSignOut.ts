@@ -1,14 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { formatCount } from '../format/formatCount';
+import { listPendingAnswers, useActivityStore } from '../store/activityStore';
 import { useLibraryStore } from '../store/library/libraryStore';
 import { flushLibrary } from '../store/library/librarySync';
 import { signOut } from '../store/sessionStore';
-import { useUnsentActionWork } from './useUnsentActionWork';
+import { syncPendingAnswers } from './syncPendingAnswers';
 
 /** `requestSignOut` syncs, then signs out unless something would be lost; `losses` then describes it. */
 export function useSignOut() {
-  const { draftCount, pendingAnswerCount, syncPendingAnswers } = useUnsentActionWork();
+  const draftCount = useActivityStore(({ drafts }) => Object.keys(drafts).length);
+  const pendingAnswerCount = useActivityStore(({ answers }) => listPendingAnswers(answers).length);
   const changeCount = useLibraryStore((state) => state.pendingChanges.length);
   const sync = useMutation({ mutationFn: () => Promise.all([flushLibrary(), syncPendingAnswers()]) });
   const losses = [

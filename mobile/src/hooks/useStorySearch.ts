@@ -42,10 +42,12 @@ export function useStorySearch(query: string) {
     meta: { isPersisted: false },
   });
 
-  const { data, error, dataUpdatedAt, refetch } = serverSearch;
+  const { data, error, dataUpdatedAt, isPlaceholderData, refetch } = serverSearch;
   const stories = isOffline ? cachedStories && filterStories(cachedStories, topics, words) : data;
   return {
     stories: hasWords ? stories : undefined,
+    /** True while `stories` is still the result of the previous query. */
+    isOutdated: isPlaceholderData && !isOffline,
     fetchedAt: isOffline ? 0 : dataUpdatedAt,
     isOffline,
     error,

@@ -9,7 +9,7 @@ import { RefreshControl } from '../components/ui/RefreshControl';
 import { Screen, ScreenScrollView } from '../components/ui/Screen';
 import { StaleDataBanner } from '../components/ui/StaleDataBanner';
 import { getCampaignQuery } from '../hooks/campaignQueries';
-import { shareCampaign } from '../hooks/handOffMessage';
+import { shareCampaign } from '../hooks/share';
 import { useActivityEntry } from '../hooks/useActivityEntries';
 import { useNow } from '../hooks/useNow';
 import type { ScreenProps } from '../navigation/routes';

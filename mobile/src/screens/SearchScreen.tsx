@@ -19,16 +19,16 @@ const MAX_QUERY_LENGTH = 100;
 
 export function SearchScreen({ route }: ScreenProps<'Search'>) {
   const [query, setQuery] = useState(route.params?.query ?? '');
-  const { stories, fetchedAt, isOffline, error, refetch } = useStorySearch(query);
+  const { stories, isOutdated, fetchedAt, isOffline, error, refetch } = useStorySearch(query);
   const hasQuery = splitSearchWords(query).length > 0;
   const results = hasQuery ? stories : undefined;
-  const countLabel = results && formatCount(results.length, 'story', 'stories');
+  const countLabel = results && !isOutdated ? formatCount(results.length, 'story', 'stories') : null;
   useAnnouncement(countLabel);
 
   function renderEmptyPanel() {
     if (!hasQuery) return <SearchSuggestions onSelect={setQuery} />;
     if (!results && error && !isOffline) return <ErrorPanel title="Couldn’t search" error={error} onRetry={refetch} />;
-    if (!results) return <SkeletonCards label="Searching" />;
+    if (!results || isOutdated) return <SkeletonCards label="Searching" />;
     const message = isOffline
       ? 'Nothing on this phone matches. Search again when you’re back online.'
       : 'Check the spelling, or try fewer words.';
@@ -55,7 +55,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
             keyExtractor={({ id }) => id}
             // A copy from the device has no fetch time, but it cannot predate its last update.
             renderItem={({ item }) => <StoryCard story={item} fetchedAt={fetchedAt || item.updatedAt} />}
-            ListHeaderComponent={results?.length ? <Text variant="overline">{countLabel}</Text> : null}
+            ListHeaderComponent={results?.length ? <Text variant="overline">{countLabel ?? 'Searching…'}</Text> : null}
             ListEmptyComponent={renderEmptyPanel()}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

@@ -1,4 +1,4 @@
-import { Switch, View } from 'react-native';
+import { Switch } from 'react-native';
 import { useAlertSetting } from '../../hooks/useAlertSetting';
 import { useColors } from '../../theme/theme';
 import { SettingsRow } from './SettingsRow';
@@ -8,6 +8,12 @@ const ROW_PROPS = { icon: 'notifications-outline', label: 'Alerts' } as const;
 export function AlertsRow() {
   const { isDenied, isEnabled, setEnabled, enableInSettings } = useAlertSetting();
   const colors = useColors();
+  const switchColors = {
+    trackColor: { false: colors.outline, true: colors.primary },
+    thumbColor: colors['on-primary'],
+    // React Native Web reads this one while the switch is on.
+    activeThumbColor: colors['on-primary'],
+  };
   if (isDenied) {
     return (
       <SettingsRow
@@ -19,22 +25,23 @@ export function AlertsRow() {
       />
     );
   }
+  // The switch is the control that a screen reader finds; the row only enlarges its touch target.
   return (
     <SettingsRow
       {...ROW_PROPS}
-      role="switch"
-      aria-checked={isEnabled}
-      accessibilityHint="Stories on topics you follow, and responses to your campaigns"
+      role="none"
+      aria-label={undefined}
+      accessible={false}
+      tabIndex={-1}
       onPress={() => void setEnabled(!isEnabled)}
-      // The whole row is the control, so the switch only shows its state.
       trailing={
-        <View aria-hidden className="pointer-events-none">
-          <Switch
-            value={isEnabled}
-            thumbColor={colors['on-primary']}
-            trackColor={{ false: colors.outline, true: colors.success }}
-          />
-        </View>
+        <Switch
+          aria-label={ROW_PROPS.label}
+          accessibilityHint="Stories on topics you follow, and responses to your campaigns"
+          value={isEnabled}
+          onValueChange={setEnabled}
+          {...switchColors}
+        />
       }
     />
   );

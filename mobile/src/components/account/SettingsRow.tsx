@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconDisc } from '../ui/IconDisc';
 import { Text } from '../ui/Text';
@@ -18,13 +19,14 @@ interface SettingsRowProps extends TouchableProps {
 
 export function SettingsRow(props: SettingsRowProps) {
   const { icon, label, value, valueColor = 'secondary', isDestructive, trailing, ...touchableProps } = props;
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={value ? `${label}, ${value}` : label}
       {...touchableProps}
       className="min-h-14 flex-row items-center gap-3 py-2"
     >
-      <IconDisc icon={icon} size={36} tone={isDestructive ? 'danger' : 'accent'} />
+      {!isLargeText && <IconDisc icon={icon} size={36} tone={isDestructive ? 'danger' : 'accent'} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text weight="medium" color={isDestructive ? 'danger' : 'heading'} className="shrink">
           {label}

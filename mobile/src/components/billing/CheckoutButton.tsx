@@ -1,8 +1,7 @@
 import { formatPlan } from '../../format/formatPlan';
 import type { Checkout } from '../../hooks/useCheckout';
 import type { Plan } from '../../platform/billing';
-import { getServices } from '../../platform/services';
-import { showToast } from '../../store/toastStore';
+import { openSubscriptionSettings } from '../account/openSubscriptionSettings';
 import { Button } from '../ui/Button';
 
 interface CheckoutButtonProps {
@@ -11,11 +10,6 @@ interface CheckoutButtonProps {
   plan: Plan | undefined;
   /** Present when loading the plans failed. */
   onReloadPlans?: () => void;
-}
-
-function openStoreSubscriptions(): void {
-  const { billing, device } = getServices();
-  device.openUrl(billing.manageSubscriptionUrl).catch(() => showToast({ message: 'Couldn’t open the store' }));
 }
 
 /** The Paywall's main action. While a purchase is open, it offers a check instead of a second purchase. */
@@ -34,7 +28,7 @@ export function CheckoutButton({ checkout, plan, onReloadPlans }: CheckoutButton
     case 'unconfirmed':
       return <Button label="Check again" onPress={checkout.recheck} />;
     case 'suspended':
-      return <Button label="Manage subscription" onPress={openStoreSubscriptions} />;
+      return <Button label="Manage subscription" onPress={openSubscriptionSettings} />;
     default:
       if (plan) return <Button label={formatPlan(plan).action} onPress={() => checkout.purchase(plan.id)} />;
       return onReloadPlans ? (

@@ -47,7 +47,11 @@ export function ActivityCard({ entry, now }: { entry: ActivityEntry; now: number
             onPress={() => navigation.navigate('Responses', { campaignId })}
           />
         )}
-        {responseCount === 0 && hasSentMessage(entry) && campaign && <Text variant="caption">No response yet</Text>}
+        {responseCount === 0 && hasSentMessage(entry) && campaign && (
+          <Text variant="caption" className="py-3">
+            No response yet
+          </Text>
+        )}
         {canContinue && (
           <TextButton
             label="Continue"

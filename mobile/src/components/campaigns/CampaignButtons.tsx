@@ -1,6 +1,7 @@
 import type { Campaign } from '@elsesaid/domain';
 import { useNavigation } from '@react-navigation/native';
-import { openOfficialForm, shareCampaign } from '../../hooks/handOffMessage';
+import { openOfficialForm } from '../../hooks/handOffMessage';
+import { shareCampaign } from '../../hooks/share';
 import { type ActivityEntry, hasSentMessage } from '../../store/mergeActivity';
 import { Button } from '../ui/Button';
 

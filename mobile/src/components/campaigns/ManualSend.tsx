@@ -1,5 +1,7 @@
 import type { Campaign, Message } from '@elsesaid/domain';
-import { confirmManualSend, shareMessage } from '../../hooks/handOffMessage';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { confirmManualSend } from '../../hooks/handOffMessage';
+import { shareMessage } from '../../hooks/share';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
@@ -23,6 +25,9 @@ interface ManualSendProps {
 
 /** Offers an e-mail through the share sheet and as selectable text. */
 export function ManualSend({ campaign, message, reason, onBack }: ManualSendProps) {
+  const navigation = useNavigation();
+  // This view is part of Compose, which the system's back gesture would close. A deep link's POP_TO still does.
+  usePreventRemove(true, ({ data: { action } }) => (action.type === 'POP_TO' ? navigation.dispatch(action) : onBack()));
   const warning = WARNINGS[reason];
   return (
     <Screen

@@ -1,23 +1,21 @@
 import { type Campaign, isCampaignOpen } from '@elsesaid/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard, type ScrollView, View } from 'react-native';
-import { openMailApp, openOfficialForm, shareMessage } from '../../hooks/handOffMessage';
+import { openMailApp, openOfficialForm } from '../../hooks/handOffMessage';
+import { shareMessage } from '../../hooks/share';
 import { useMessageEditor } from '../../hooks/useMessageEditor';
-import { discardDraft, saveDraft } from '../../store/activityStore';
 import type { ActivityEntry } from '../../store/mergeActivity';
 import { showToast } from '../../store/toastStore';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
-import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { TextButton } from '../ui/TextButton';
+import { DiscardDraftButton } from './DiscardDraftButton';
 import { ManualSend, type ManualSendReason } from './ManualSend';
 import { MessageFields } from './MessageFields';
 
 export function MessageEditor({ campaign, entry }: { campaign: Campaign; entry: ActivityEntry | null }) {
   const draft = entry?.message ?? null;
-  const navigation = useNavigation();
   const editor = useMessageEditor(campaign, draft);
   const [manualSendReason, setManualSendReason] = useState<ManualSendReason | null>(null);
   const scrollViewRef = useRef<ScrollView>(null);
@@ -38,15 +36,6 @@ export function MessageEditor({ campaign, entry }: { campaign: Campaign; entry: 
   async function sendEmail(): Promise<void> {
     const result = await openMailApp(campaign, message);
     if (result !== 'opened') setManualSendReason(result);
-  }
-
-  function discardMessage(): void {
-    discardDraft(campaign.id);
-    navigation.goBack();
-    showToast({
-      message: 'Draft discarded',
-      action: { label: 'Undo', onPress: () => saveDraft(campaign.id, editor.message) },
-    });
   }
 
   if (manualSendReason) {
@@ -78,14 +67,7 @@ export function MessageEditor({ campaign, entry }: { campaign: Campaign; entry: 
         )
       }
     >
-      <Header
-        title="Your message"
-        actions={
-          entry?.status === 'drafted' && (
-            <IconButton icon="trash-outline" label="Discard draft" onPress={discardMessage} />
-          )
-        }
-      />
+      <Header title="Your message" actions={<DiscardDraftButton entry={entry} />} />
       <MessageFields campaign={campaign} editor={editor} hasDraft={draft !== null} scrollViewRef={scrollViewRef}>
         <View className="flex-row flex-wrap justify-between gap-x-4">
           {isForm ? (

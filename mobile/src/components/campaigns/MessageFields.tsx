@@ -1,10 +1,14 @@
 import { type Campaign, countCharacters, findUnfilledPlaceholders, MAX_BODY_LENGTH } from '@elsesaid/domain';
 import { type ReactNode, type RefObject, useRef } from 'react';
 import { ScrollView, type TextInput, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { useMessageEditor } from '../../hooks/useMessageEditor';
 import { Banner } from '../ui/Banner';
 import { Span, Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+
+// All drafts share one stored value, which Android cannot read back past 2 MB; this stops an enormous paste.
+const MAX_INPUT_LENGTH = 4 * MAX_BODY_LENGTH;
 
 interface MessageFieldsProps {
   campaign: Campaign;
@@ -23,6 +27,9 @@ export function MessageFields({ campaign, editor, hasDraft, scrollViewRef, child
   const lengthText = [countCharacters(message.body), MAX_BODY_LENGTH]
     .map((count) => count.toLocaleString('en-GB'))
     .join(' / ');
+  // With large text the longer hint takes two more lines, which pushes the body under the keyboard.
+  const isLargeText = useIsLargeText();
+  const showsSavedLabel = hasDraft && !hasSaveFailed && !isLargeText;
   const placeholders = findUnfilledPlaceholders(message.body, campaign.bodyTemplate);
 
   // The keyboard shrinks the scroll view, which on a small phone would leave the body below its edge.
@@ -52,6 +59,7 @@ export function MessageFields({ campaign, editor, hasDraft, scrollViewRef, child
       <TextField
         label="Subject"
         value={message.subject}
+        maxLength={MAX_INPUT_LENGTH}
         error={visibleErrors.subject}
         onChangeText={(subject) => editMessage({ subject })}
         returnKeyType="next"
@@ -68,8 +76,9 @@ export function MessageFields({ campaign, editor, hasDraft, scrollViewRef, child
           ref={bodyInputRef}
           label="Message"
           multiline
-          hint={hasDraft && !hasSaveFailed ? `Draft saved · ${lengthText}` : lengthText}
+          hint={showsSavedLabel ? `Draft saved · ${lengthText}` : lengthText}
           value={message.body}
+          maxLength={MAX_INPUT_LENGTH}
           error={visibleErrors.body}
           onChangeText={(body) => editMessage({ body })}
           onFocus={revealFocusedBody}

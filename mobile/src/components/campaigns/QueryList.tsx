@@ -3,12 +3,12 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RefreshControl } from '../ui/RefreshControl';
+import { ScrollArea } from '../ui/Screen';
 import { SkeletonCards } from '../ui/Skeleton';
 import { Spinner } from '../ui/Spinner';
 import { StaleDataBanner } from '../ui/StaleDataBanner';
 import { ErrorPanel } from '../ui/StatePanel';
 
-const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 24 };
 // FlashList would otherwise hold the first card in position and leave a newer one above the viewport.
 const CONTENT_POSITION = { disabled: true };
 
@@ -46,23 +46,27 @@ export function QueryList<Item>({ query, items, contentName, emptyPanel, getKey,
   }
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={({ item }) => renderCard(item)}
-      contentContainerStyle={CONTENT_STYLE}
-      maintainVisibleContentPosition={CONTENT_POSITION}
-      ItemSeparatorComponent={CardSeparator}
-      ListHeaderComponent={
-        query.data !== undefined ? (
-          <StaleDataBanner error={query.error} updatedAt={query.dataUpdatedAt} className="pb-3" />
-        ) : null
-      }
-      ListFooterComponent={<View className={clsx(items.length > 0 && 'pt-3')}>{renderFooter()}</View>}
-      refreshControl={<RefreshControl onRefresh={query.refetch} />}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
-      }}
-    />
+    <ScrollArea>
+      {(paddingBottom) => (
+        <FlashList
+          data={items}
+          keyExtractor={getKey}
+          renderItem={({ item }) => renderCard(item)}
+          contentContainerStyle={{ paddingHorizontal: 20, paddingBottom }}
+          maintainVisibleContentPosition={CONTENT_POSITION}
+          ItemSeparatorComponent={CardSeparator}
+          ListHeaderComponent={
+            query.data !== undefined ? (
+              <StaleDataBanner error={query.error} updatedAt={query.dataUpdatedAt} className="pb-3" />
+            ) : null
+          }
+          ListFooterComponent={<View className={clsx(items.length > 0 && 'pt-3')}>{renderFooter()}</View>}
+          refreshControl={<RefreshControl onRefresh={query.refetch} />}
+          onEndReached={() => {
+            if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
+          }}
+        />
+      )}
+    </ScrollArea>
   );
 }

@@ -5,6 +5,7 @@ import { Banner } from '../ui/Banner';
 import { Header } from '../ui/Header';
 import { Screen, ScreenScrollView } from '../ui/Screen';
 import { CampaignClosedButton } from './CampaignButtons';
+import { DiscardDraftButton } from './DiscardDraftButton';
 import { SelectableMessage } from './SelectableMessage';
 
 /** Compose for a message that was sent, or for a campaign that has closed. */
@@ -12,7 +13,7 @@ export function ReadOnlyMessage({ campaign, entry }: { campaign: Campaign; entry
   const isSent = entry !== null && hasSentMessage(entry);
   return (
     <Screen footer={isSent ? null : <CampaignClosedButton />}>
-      <Header title="Your message" />
+      <Header title="Your message" actions={<DiscardDraftButton entry={entry} />} />
       <ScreenScrollView>
         {isSent ? (
           <Banner

@@ -14,7 +14,7 @@ export function FollowChip({ topic, showsName }: { topic: Topic; showsName?: boo
       label={showsName ? topic.name : statusLabel}
       icon={isFollowed ? 'checkmark' : 'add'}
       variant={isFollowed ? 'tint' : 'outline'}
-      className={showsName ? 'max-w-full' : 'max-w-[60%]'}
+      className="max-w-full"
       onPress={toggleFollow}
     />
   );

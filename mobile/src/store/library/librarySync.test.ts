@@ -5,6 +5,7 @@ import { fetchLibrary, sendLibraryChange } from '../../api/library';
 import { loadUserStores, resetUserStores } from '../createUserStore';
 import { dismissToast, useToastStore } from '../toastStore';
 import { setActiveUserId } from '../userStorage';
+import { EMPTY_LIBRARY } from './libraryChanges';
 import { useLibraryStore } from './libraryStore';
 import { changeLibrary, flushLibrary, syncLibrary } from './librarySync';
 
@@ -67,6 +68,16 @@ describe('the library queue', () => {
     server.connection = 'online';
     await flushLibrary();
     expect(sendLibraryChange.mock.calls.map(([, { id }]) => id)).toEqual(['energy', 'space', 'climate']);
+  });
+
+  it('does not make an empty flush wait for a stalled fetch', async () => {
+    await startServer();
+    let resolveFetch;
+    fetchLibrary.mockReturnValueOnce(new Promise((resolve) => (resolveFetch = resolve)));
+    const sync = syncLibrary('ada');
+    await expect(flushLibrary()).resolves.toBeUndefined();
+    resolveFetch(EMPTY_LIBRARY);
+    await sync;
   });
 
   it('rolls back a refused change with a message', async () => {

@@ -38,6 +38,8 @@ let queuedFlush: Promise<void> | null = null;
 
 /** Sends the pending changes in order. It never rejects: what cannot be sent stays pending. */
 export function flushLibrary(): Promise<void> {
+  // Signing out awaits this, and must not wait behind a stalled fetch when there is nothing to send.
+  if (useLibraryStore.getState().pendingChanges.length === 0) return Promise.resolve();
   // Calls share the flush that has not started yet, or each tap on a dead connection would add a timeout.
   queuedFlush ??= runSerially(async () => {
     queuedFlush = null;
