@@ -1,10 +1,10 @@
 import { MAX_MISSING_FACT_COUNT } from '@elsesaid/domain';
 import type { DraftMissingFact } from '../analysisDraft';
 import { checkClaim } from '../coverage/checkClaim';
-import { judgeCoverage } from '../coverage/judgeCoverage';
+import { judgeCoverage, type Verdict } from '../coverage/judgeCoverage';
 import { isClearMatch } from '../coverage/matchWording';
 import type { ParsedArticle } from '../text/parseArticle';
-import { parseClaim } from '../text/parseSentences';
+import { parseClaim, type Sentence } from '../text/parseSentences';
 import type { ParsedStory } from '../text/parseStory';
 import { type Candidate, isRepetition } from './listCandidates';
 import { rankFacts } from './rankFacts';
@@ -12,8 +12,19 @@ import { toDraftClaim } from './references';
 
 const MAX_JUDGED_CANDIDATE_COUNT = 30;
 const MIN_CLEAR_REPORT_SHARE = 0.8;
+const MAX_UNSURE_SHARE = 0.4;
 /** A fact from a single report is added only up to this many facts in all. */
 const MAX_COUNT_WITH_UNCONFIRMED_FACTS = 3;
+
+/** True when nearly every reporting passage shows `fact`, and the check is sure about most outlets that were read. */
+function hasClearVerdicts(fact: Sentence, verdicts: Verdict[]): boolean {
+  const reports = verdicts.filter((verdict) => verdict.status === 'reported');
+  const clearCount = reports.filter((report) => isClearMatch(fact, report)).length;
+  const unsureCount = verdicts.filter(
+    (verdict) => verdict.status === 'unverified' && verdict.reason === 'unsure',
+  ).length;
+  return clearCount >= MIN_CLEAR_REPORT_SHARE * reports.length && unsureCount <= MAX_UNSURE_SHARE * verdicts.length;
+}
 
 /** Returns the most important concrete statements that some outlet's full text lacks. `lead` opens the summary. */
 export function draftMissingFacts(
@@ -45,10 +56,7 @@ export function draftMissingFacts(
     const omittingArticleIds = onSubjectOutlets
       .filter(({ id }) => verdicts.some(({ outletId, status }) => outletId === id && status === 'omitted'))
       .map(({ articles }) => articles[0].source.id);
-    const reports = verdicts.filter((verdict) => verdict.status === 'reported');
-    const hasClearEvidence =
-      reports.filter((report) => isClearMatch(sentence, report)).length >= MIN_CLEAR_REPORT_SHARE * reports.length;
-    if (omittingArticleIds.length === 0 || !hasClearEvidence) continue;
+    if (omittingArticleIds.length === 0 || !hasClearVerdicts(sentence, verdicts)) continue;
     selected.push(candidate);
     facts.push({ ...draftClaim, omittingArticleIds });
   }

@@ -18,6 +18,12 @@ const UNIT_NOUN_PATTERN =
 /** Such a noun does not say what changed. */
 const CHANGE_NOUN_PATTERN =
   /^(?:increase|rise|gain|growth|jump|hike|climb|fall|drop|decline|decrease|cut|rate|year|month|range)$/;
+const LABEL_BY_MONEY_VERB = new Map([
+  ['cost', 'cost'],
+  ['fine', 'fine'],
+  ['pay', 'amount paid'],
+  ['raise', 'amount raised'],
+]);
 const PEOPLE_NOUN_PATTERN = /^(?:people|person)$/;
 const TOLL_PATTERN = /\b(?:death toll|number of (?:dead|deaths))\b[^,.\d]{0,60}\b(?:to|at|of|reached|is) $/i;
 
@@ -96,20 +102,14 @@ function readCountSubject({ nounTokens }: Quantity, tokensBefore: Token[], token
 /** Reads "a $4 million fine", "a fine of $4 million" and "will cost $4 million". */
 function readMoneySubject({ unit, nounTokens }: Quantity, tokensBefore: Token[]): Subject | null {
   const [noun, link] = tokensBefore.slice(-2);
-  // The model tags "fine" as an adjective here.
-  const nounBefore =
-    (noun?.partOfSpeech === 'NOUN' || noun?.lemma === 'fine') && /^(?:of|at)$/.test(link?.text ?? '') ? [noun] : [];
-  const verbBefore = link && /^(?:cost|fine|raise|pay)$/.test(link.lemma) ? [link] : [];
-  const labelTokens = [nounTokens, nounBefore, verbBefore].find(({ length }) => length > 0) ?? [];
+  const verbLabel = LABEL_BY_MONEY_VERB.get(link?.lemma ?? '');
+  if (verbLabel && nounTokens.length === 0) return { key: `${unit} ${link?.term}`, label: verbLabel };
+
+  const followsNoun = noun?.partOfSpeech === 'NOUN' && /^(?:of|at)$/.test(link?.text ?? '');
+  const labelTokens = nounTokens.length === 0 && followsNoun ? [noun] : nounTokens;
   const head = labelTokens.at(-1);
   if (!head?.term || CHANGE_NOUN_PATTERN.test(head.lemma)) return null;
-  const label =
-    head.partOfSpeech !== 'VERB'
-      ? joinTokens(labelTokens)
-      : head.lemma === 'cost'
-        ? 'cost'
-        : `amount ${head.lemma === 'pay' ? 'paid' : `${head.lemma}d`}`;
-  return { key: `${unit} ${head.term}`, label };
+  return { key: `${unit} ${head.term}`, label: joinTokens(labelTokens) };
 }
 
 export const findMeasurements = memoize((sentence: ArticleSentence): Measurement[] => {

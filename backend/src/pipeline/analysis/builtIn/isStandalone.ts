@@ -15,6 +15,7 @@ const DEPENDENT_PATTERNS = [
   /^(?:The (?:latter|former,|rest|same|other|two|three|pair)|(?:Some|Many|Most|One|None|All|Several) (?:of th[eo][ms]e?|are|were|have|had|said|say))\b/,
   /^(?:\S+ ){0,3}(?:later|earlier|after|afterwards?),/i,
   /\b(?:since then|the above|such (?!as\b)|at the time(?! of)|(?:do|did|done|doing) so|a (?:short )?while ago|the other [$£€\d]|as well\.|, too\.|either\.)/i,
+  /^(?:A|The) (?:second|third|fourth|fifth|reminder)\b(?![ -]of)/,
   // A number that has lost its noun: "none of the four has", "18 percent had been restored"
   /\bthe (?:two|three|four|five|six) (?:ha[sd]|have|were|are)\b|(?:^|, )(?:[Oo]nly |[Aa]bout )?[\d.]+(?:%| per ?cent)? (?:ha[sd]|have|w(?:as|ere)|said)\b/,
 ];

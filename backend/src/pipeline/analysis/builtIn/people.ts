@@ -35,7 +35,7 @@ export interface Person {
   role: string | null;
 }
 
-export interface NameMention {
+interface NameMention {
   text: string;
   start: number;
   surname: string;

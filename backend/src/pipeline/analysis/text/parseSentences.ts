@@ -73,7 +73,9 @@ function tagParagraph(paragraph: string): { tokens: Token[]; sentenceStartIndexe
     const start = Math.max(offset, paragraph.indexOf(text, offset));
     offset = start + text.length;
     const lemma = (lemmas[index] ?? text).toLowerCase();
-    const partOfSpeech = partsOfSpeech[index] ?? 'X';
+    // The model tags the penalty in "a fine of" and "a $2 million fine" as an adjective.
+    const isPenalty = text === 'fine' && /^(?:NUM|DET)$/.test(partsOfSpeech[index - 1] ?? '');
+    const partOfSpeech = isPenalty ? 'NOUN' : (partsOfSpeech[index] ?? 'X');
     return { text, start, end: offset, lemma, partOfSpeech, term: getTerm(text, lemma, partOfSpeech) };
   });
   const spans = tokens.length > 0 ? (document.sentences().out(its.span) as number[][]) : [];
