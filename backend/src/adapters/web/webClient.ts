@@ -74,6 +74,10 @@ export function createWebClient({
     return addresses.some(({ address }) => ipaddr.process(address).range() !== 'unicast');
   }
 
+  async function refusePrivateAddress(url: string): Promise<void> {
+    if (await resolvesToPrivateAddress(url)) throw new FetchError('privateAddress', `Host is private: url=${url}`);
+  }
+
   async function sendRequest(url: string, options: FetchOptions, signal: AbortSignal): Promise<WebResponse> {
     const stream = got.stream(url, {
       // These agents check the address of the socket itself, so a second DNS answer cannot differ from the first.
@@ -91,7 +95,7 @@ export function createWebClient({
     } catch (error) {
       if (error instanceof FetchError) throw error;
       if (signal.aborted) throw new FetchError('timeout', `Exceeded timeoutMs=${options.timeoutMs}: url=${url}`);
-      if (await resolvesToPrivateAddress(url)) throw new FetchError('privateAddress', `Host is private: url=${url}`);
+      await refusePrivateAddress(url);
       throw new FetchError('unreachable', `${String(error)}: url=${url}`);
     } finally {
       stream.destroy();
@@ -105,6 +109,7 @@ export function createWebClient({
       const response = await sendRequest(url, options, signal);
       if (!REDIRECT_STATUSES.has(response.status) || !response.headers.location) return response;
       url = requireHttpUrl(response.headers.location, url);
+      await refusePrivateAddress(url);
       if (options.isRedirectAllowed && !(await options.isRedirectAllowed(url))) return response;
     }
     throw new FetchError('tooManyRedirects', `Exceeded MAX_REDIRECT_COUNT=${MAX_REDIRECT_COUNT}: url=${firstUrl}`);

@@ -1,11 +1,10 @@
 import { type Analysis, type Article, MIN_ANALYSIS_SOURCE_COUNT, MINUTE_MS } from '@elsesaid/domain';
 import { analyzeArticles } from '../../pipeline/analysis/analyzeArticles';
 import type { ServerServices } from '../../serverServices';
-import { fetchArticleTexts } from '../articleText/fetchArticleTexts';
 import { readSourceArticles } from '../articleText/readSourceArticles';
 import { getStories } from '../collections';
-import { readStoryArticles } from '../stories/readStoryArticles';
 import { type AnalysisRecord, getAnalysisRecords, getStoryStatus } from './analysisRecord';
+import { countSources, fetchStoryTexts } from './fetchStoryTexts';
 
 export const ANALYSIS_LEASE_MS = 9 * MINUTE_MS;
 
@@ -25,12 +24,10 @@ function claimRun({ firestore, getCurrentTime }: ServerServices, storyId: string
 }
 
 async function runAnalyzer(services: ServerServices, storyId: string, articles: Article[]): Promise<RunOutcome> {
-  const sourceCount = new Set(articles.map((article) => article.outletId)).size;
+  const sourceCount = countSources(articles);
   if (sourceCount < MIN_ANALYSIS_SOURCE_COUNT)
     return { analysisJson: null, flag: null, articleIds: [], sourceCount: 0 };
 
-  // Articles may have joined since the text was fetched.
-  await fetchArticleTexts(services, articles);
   const result = await analyzeArticles(services.analyzer, await readSourceArticles(services, articles));
   const now = services.getCurrentTime();
   const input = { articleIds: articles.map((article) => article.id), sourceCount };
@@ -74,7 +71,8 @@ export async function analyzeStory(services: ServerServices, storyId: string): P
 
   let outcome: RunOutcome | null = null;
   try {
-    outcome = await runAnalyzer(services, storyId, await readStoryArticles(services, storyId));
+    // Articles may have joined since the text was fetched.
+    outcome = await runAnalyzer(services, storyId, await fetchStoryTexts(services, storyId));
   } finally {
     await finishRun(services, storyId, runNumber, outcome);
   }

@@ -1,9 +1,8 @@
-import { MIN_ANALYSIS_SOURCE_COUNT, SECOND_MS } from '@elsesaid/domain';
+import { SECOND_MS } from '@elsesaid/domain';
 import type { ServerServices } from '../../serverServices';
-import { fetchArticleTexts } from '../articleText/fetchArticleTexts';
-import { readStoryArticles } from '../stories/readStoryArticles';
 import { getStoryRecords } from '../stories/storyRecords';
 import { EMPTY_ANALYSIS_RECORD, getAnalysisRecords } from './analysisRecord';
+import { fetchStoryTexts } from './fetchStoryTexts';
 import { isAnalysisDue } from './isAnalysisDue';
 
 // Sources that join during this delay share one run.
@@ -26,8 +25,6 @@ export async function prepareAnalysis(services: ServerServices, storyId: string)
   });
   if (!isDue) return;
 
-  if (contents.sourceCount >= MIN_ANALYSIS_SOURCE_COUNT) {
-    await fetchArticleTexts(services, await readStoryArticles(services, storyId));
-  }
+  await fetchStoryTexts(services, storyId);
   await taskQueue.enqueue('analyzeStory', { storyId }, { delayMs: BURST_DELAY_MS });
 }

@@ -113,6 +113,12 @@ it('follows no redirect to a private address', async () => {
   expect(privateServer.requests).toEqual([]);
 });
 
+it('reports no link as private when only robots.txt redirects to a private address', async () => {
+  const privateServer = await startTestWebServer();
+  const { fetchTexts } = await publishArticles({ '/robots.txt': respondWith(302, { location: privateServer.origin }) });
+  expect(await fetchTexts()).toEqual({ privateArticleIds: [] });
+});
+
 it('reads the other pages when one fails, and that one on the next call', async () => {
   const { fetchTexts, routes, articles, services } = await publishArticles(
     { '/docks2': respondWith(500) },

@@ -1,6 +1,7 @@
 import { DAY_MS, SECOND_MS } from '@elsesaid/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import parseRobots from 'robots-parser';
+import { hasErrorCode } from '../../errors';
 import { computeShortHash } from '../../pipeline/feeds/computeShortHash';
 import { FetchError } from '../../pipeline/feeds/fetchError';
 import type { ServerServices } from '../../serverServices';
@@ -19,10 +20,12 @@ async function loadRobotsText({ firestore, webClient, getCurrentTime }: RobotsSe
   const storedFile = (await reference.get()).data();
   if (storedFile && storedFile.expiresAt.toMillis() > getCurrentTime()) return storedFile.text;
 
-  const { status, headers, text } = await webClient.fetchText(url, {
-    maxBytes: MAX_ROBOTS_BYTES,
-    timeoutMs: ROBOTS_TIMEOUT_MS,
-  });
+  const { status, headers, text } = await webClient
+    .fetchText(url, { maxBytes: MAX_ROBOTS_BYTES, timeoutMs: ROBOTS_TIMEOUT_MS })
+    .catch((error: unknown) => {
+      // The caller would take this code for a fault of the article's own link.
+      throw hasErrorCode(error, 'privateAddress') ? new FetchError('unreachable', String(error)) : error;
+    });
   // RFC 9309: a missing file allows everything, and a server error allows nothing.
   if (status === 429 || status >= 500) {
     throw new FetchError('httpStatus', `HTTP status ${status}: url=${url}`, headers['retry-after']);
