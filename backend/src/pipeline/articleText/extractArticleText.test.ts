@@ -15,6 +15,7 @@ it.each([
   },
   { name: 'a video notice', page: { paragraphs: ['To view this, please enable JavaScript.', ...PAGE_PARAGRAPHS] } },
   { name: 'a link to the next post', page: { head: '<link rel="next" href="/world/ferries">' } },
+  { name: 'a fitting reading time', page: { head: renderJsonLd({ timeRequired: 'PT2M' }) } },
   { name: 'a free-access declaration', page: { head: renderJsonLd({ isAccessibleForFree: true }) } },
 ])('returns exactly the report, as complete, from $name', ({ page }) => {
   expect(extractText(renderPage(page))).toEqual({ body: PAGE_PARAGRAPHS.join('\n\n'), isComplete: true });
@@ -24,6 +25,9 @@ it.each([
   { name: 'a short text', page: { paragraphs: PAGE_PARAGRAPHS.slice(0, 3) } },
   { name: 'a text that trails off', page: { paragraphs: [...PAGE_PARAGRAPHS, 'The harbour master said that…'] } },
   { name: 'a text shorter than declared', page: { head: renderJsonLd({ wordCount: 900 }) } },
+  { name: 'a text shorter than its reading time', page: { head: '<meta name="twitter:data2" content="6 minutes">' } },
+  { name: 'a teaser above an empty paywall container', page: { footer: '<div id="article-paywall"></div>' } },
+  { name: 'a teaser above a continuation button', page: { footer: '<button>Continue reading ›</button>' } },
   { name: 'the first of several pages', page: { head: '<link rel="next" href="?page=2">' } },
   { name: 'a live blog by its markup', page: { head: renderJsonLd({ '@type': 'LiveBlogPosting' }) } },
   { name: 'a live blog by its path', path: '/world/live/docks' },
@@ -55,4 +59,9 @@ it.each([
 
 it.each(['', 'Service unavailable'])('reads nothing from the body "%s"', (html) => {
   expect(extractText(html)).toBeNull();
+});
+
+it('counts a long text as complete despite a paywall container', () => {
+  const paragraphs = [...PAGE_PARAGRAPHS, ...PAGE_PARAGRAPHS, ...PAGE_PARAGRAPHS];
+  expect(extractText(renderPage({ paragraphs, footer: '<div class="paywall"></div>' })).isComplete).toBe(true);
 });

@@ -6,12 +6,15 @@ import {
   declaresPaywall,
   getDeclaredWordCount,
   hasNextPage,
+  hasTeaserMarkup,
   isAccessPrompt,
   isInterstitialText,
   isNonArticlePage,
 } from './pageSignals';
 
 const MIN_FULL_WORD_COUNT = 150;
+// Many sites have teaser markup on every page, so it counts only against a text as short as a teaser.
+const MAX_TEASER_WORD_COUNT = 400;
 const MAX_BODY_LENGTH = 100_000;
 const MAX_ELEMENT_COUNT = 20_000;
 // Readability's time grows with the square of the nesting depth.
@@ -70,8 +73,12 @@ export function extractArticleText(html: string, { url, title }: { url: string; 
 
   const { document } = parseHTML(html);
   if (!document.querySelector('body') || measureDepth(document) > MAX_ELEMENT_DEPTH) return null;
-  // Readability removes elements from the document, so this check runs first.
+  // Readability removes elements from the document, so these checks run first.
   const isPaginated = hasNextPage(document, url);
+  const minWordCount = Math.max(
+    hasTeaserMarkup(document) ? MAX_TEASER_WORD_COUNT : MIN_FULL_WORD_COUNT,
+    getDeclaredWordCount(html) * MIN_DECLARED_WORD_SHARE,
+  );
   const blocks = extractContentBlocks(document);
   const paragraphs = blocks.filter(
     (block) => block !== title && !SCRIPT_NOTICE.test(block) && !isInterstitialText(block),
@@ -79,7 +86,6 @@ export function extractArticleText(html: string, { url, title }: { url: string; 
   const body = truncateText(paragraphs.join('\n\n'), MAX_BODY_LENGTH);
   if (!body || !matchesHeadline(body, title)) return null;
 
-  const minWordCount = Math.max(MIN_FULL_WORD_COUNT, getDeclaredWordCount(html) * MIN_DECLARED_WORD_SHARE);
   const isComplete =
     body.split(/\s+/).length >= minWordCount &&
     !TRAILING_ELLIPSIS.test(body) &&

@@ -27,6 +27,17 @@ const NON_ARTICLE_MARKUP = [
   /<meta(?=[^>]{0,200}og:type)[^>]{0,200}content=["']?(video|music)/i,
 ];
 
+const PAYWALL_CONTAINER_NAME =
+  /pay-?wall|reg(istration)?-?wall|content-?gate|(premium|locked|gated|truncated)[-_]*content/i;
+const CONTINUATION_LABEL = /^\W*((continue|keep) reading|read the (full|rest of the) (story|article))\W*$/i;
+
+const DECLARED_READING_MINUTES = [
+  /"timeRequired"\s*:\s*"PT(\d+)M/,
+  /<meta(?=[^>]{0,200}twitter:data\d)[^>]{0,200}(?:content|value)=["'](\d+) min/i,
+];
+// Publishers assume 200 to 300 words a minute, and round up.
+const MIN_WORDS_PER_MINUTE = 180;
+
 /** True when the publisher marks the page as paid; its markup may then hold text that a reader is not shown. */
 export const declaresPaywall = (html: string) => DECLARED_PAYWALL.some((pattern) => pattern.test(html));
 
@@ -41,9 +52,21 @@ export function isNonArticlePage(html: string, url: string): boolean {
   return NON_ARTICLE_PATH.test(new URL(url).pathname) || NON_ARTICLE_MARKUP.some((pattern) => pattern.test(html));
 }
 
-/** The length that the page's structured data states for the article, or 0. */
+/** The length that the page's metadata states for the article, in words or as a reading time; 0 without either. */
 export function getDeclaredWordCount(html: string): number {
-  return Number(/"wordCount"\s*:\s*"?(\d+)/.exec(html)?.[1] ?? 0);
+  const readNumber = (pattern: RegExp) => Number(pattern.exec(html)?.[1] ?? 0);
+  const readingMinutes = Math.max(...DECLARED_READING_MINUTES.map(readNumber));
+  return Math.max(readNumber(/"wordCount"\s*:\s*"?(\d+)/), (readingMinutes - 1) * MIN_WORDS_PER_MINUTE);
+}
+
+/** True for a container that a script fills with a paywall, or a control that leads to the rest of a text. */
+export function hasTeaserMarkup(document: Document): boolean {
+  const isPaywallContainer = (element: Element) => PAYWALL_CONTAINER_NAME.test(`${element.id} ${element.className}`);
+  const isContinuationControl = (element: Element) => CONTINUATION_LABEL.test(element.textContent ?? '');
+  return (
+    [...document.querySelectorAll('[id], [class]')].some(isPaywallContainer) ||
+    [...document.querySelectorAll('a, button')].some(isContinuationControl)
+  );
 }
 
 /** True when the page links to a second page of itself. */
