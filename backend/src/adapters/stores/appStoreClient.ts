@@ -109,7 +109,8 @@ export function createAppStoreClient(options: AppStoreOptions): StoreClient {
         .filter(isOwnProduct)
         .map(convertTransaction)
         .sort((first, second) => (second.accessExpiresAt ?? 0) - (first.accessExpiresAt ?? 0));
-      return subscriptions[0] ?? null;
+      // A stored purchase is looked up by its original id, and must get its own state even when another is active.
+      return subscriptions.find(({ purchaseId }) => purchaseId === transactionId) ?? subscriptions[0] ?? null;
     },
   };
 }
