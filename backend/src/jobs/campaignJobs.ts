@@ -1,7 +1,6 @@
 import type { GetServices } from '../serverServices';
 import { closeExpiredCampaigns } from '../services/campaigns/closeExpiredCampaigns';
-import { sendResponseAlerts } from '../services/campaigns/sendResponseAlerts';
-import { defineSchedule, defineTask } from './defineJob';
+import { defineSchedule } from './defineJob';
 
 export function createCampaignJobs(getServices: GetServices) {
   return {
@@ -9,6 +8,5 @@ export function createCampaignJobs(getServices: GetServices) {
     closeExpiredCampaigns: defineSchedule(getServices, 'closeExpiredCampaigns', closeExpiredCampaigns, {
       schedule: '*/15 * * * *',
     }),
-    sendResponseAlerts: defineTask(getServices, 'sendResponseAlerts', sendResponseAlerts),
   };
 }
