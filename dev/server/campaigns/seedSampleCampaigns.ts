@@ -1,6 +1,7 @@
 import { type Campaign, DAY_MS } from '@elsesaid/domain';
 import type { ServerServices } from '../../../backend/src/serverServices';
 import { getCampaigns } from '../../../backend/src/services/campaigns/campaignCollections';
+import { computeClosingTime } from '../../../backend/src/services/campaigns/computeClosingTime';
 import { closeCampaign, createCampaign, publishCampaign } from '../../../backend/src/services/campaigns/editCampaigns';
 import { publishResponse } from '../../../backend/src/services/campaigns/editResponses';
 import { recordActivity } from '../../../backend/src/services/campaigns/recordActivity';
@@ -21,9 +22,24 @@ async function addParticipants(services: ServerServices, campaign: Campaign, par
   }
 }
 
+/** Gives a sample that is meant to be open a new deadline once its own has passed, which no editor could do. */
+async function renewDeadline(services: ServerServices, campaign: Campaign, sample: SampleCampaign): Promise<void> {
+  const now = services.getCurrentTime();
+  if (sample.closeDay !== undefined || now < computeClosingTime(campaign)) return;
+  const deadline = getSampleDate(now, sample.deadlineDay);
+  await getCampaigns(services.firestore)
+    .doc(campaign.id)
+    .update({
+      deadline,
+      closesAt: computeClosingTime({ ...campaign, deadline }),
+      state: campaign.state === 'draft' ? 'draft' : 'active',
+    });
+}
+
 async function seedCampaign(services: ServerServices, sample: SampleCampaign): Promise<void> {
   const { id, publishDay, closeDay, participantCount = 0, responses = [] } = sample;
-  if ((await getCampaigns(services.firestore).doc(id).get()).exists) return;
+  const storedCampaign = (await getCampaigns(services.firestore).doc(id).get()).data();
+  if (storedCampaign) return renewDeadline(services, storedCampaign, sample);
 
   const servicesAtStart = shiftClock(services, publishDay ?? 0);
   const draft = await createCampaign(servicesAtStart, await buildSampleInput(services, sample), id);
@@ -38,6 +54,6 @@ async function seedCampaign(services: ServerServices, sample: SampleCampaign): P
 }
 
 /** Stores each sample campaign that is absent, through the services that editors and participants use. */
-export async function seedSampleCampaigns(services: ServerServices): Promise<void> {
-  for (const sample of SAMPLE_CAMPAIGNS) await seedCampaign(services, sample);
+export async function seedSampleCampaigns(services: ServerServices, samples = SAMPLE_CAMPAIGNS): Promise<void> {
+  for (const sample of samples) await seedCampaign(services, sample);
 }

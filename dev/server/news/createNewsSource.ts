@@ -61,7 +61,8 @@ export function createNewsSource({ baseUrl, replayPath }: { baseUrl: string; rep
   const outlets: OutletDefinition[] = [...sites.values()].map(({ id, name, feeds }) => ({
     id,
     name,
-    domains: [new URL(baseUrl).hostname],
+    // The app shows the first domain; the second is where the pages are served.
+    domains: [`${id}.example`, new URL(baseUrl).hostname],
     isFullTextAllowed: true,
     feeds: feeds.map(({ url, category }) => ({ url, category })),
   }));

@@ -2,7 +2,7 @@ import { type Campaign, type CampaignInput, isCampaignOpen } from '@elsesaid/dom
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { RefusalError } from '../../errors';
 import type { ServerServices } from '../../serverServices';
-import { getStories } from '../collections';
+import { resolveStory } from '../stories/resolveStory';
 import { getCampaigns, requireCampaign } from './campaignCollections';
 import { computeClosingTime } from './computeClosingTime';
 
@@ -22,9 +22,9 @@ function requireFutureDeadline(closesAt: number, now: number): void {
 
 async function resolveStoryId(firestore: Firestore, storyId: string | null): Promise<string | null> {
   if (storyId === null) return null;
-  const story = (await getStories(firestore).doc(storyId).get()).data();
+  const story = await resolveStory({ firestore }, storyId);
   if (!story) throw createFieldRefusal('storyId', 'There is no such story');
-  return story.mergedIntoId === null ? storyId : resolveStoryId(firestore, story.mergedIntoId);
+  return story.id;
 }
 
 async function buildEditableFields(firestore: Firestore, input: CampaignInput) {
