@@ -11,17 +11,24 @@ async function listAllowedClients(runOperation) {
 
 const SIGNED_IN = ['owner', 'otherUser'];
 const SERVER_ONLY_COLLECTIONS = [
+  'accountDeletions',
   'analyses',
   'articles',
   'articleTexts',
-  'storyRecords',
-  'feeds',
-  'signInCodes',
-  'rateLimits',
-  'purchases',
-  'reports',
   'auditLog',
+  'clusterIndex',
+  'clusterIndexSegments',
+  'feeds',
+  'hostSchedules',
   'jobRuns',
+  'purchases',
+  'rateLimits',
+  'reports',
+  'robotsFiles',
+  'signInCodes',
+  'storyAlerts',
+  'storyRecords',
+  'users/ada/alertLogs',
   'widgetFeed',
 ];
 const DOCUMENTS = [

@@ -23,7 +23,7 @@ export function renderPrivacyPage(site: Site) {
         ],
         [
           'Subscription',
-          'The store’s reference for your purchase, and when it ends or renews. We never see your payment details.',
+          'The store’s reference for your purchase, when it ends or renews, and a random number that we give the store to tie the purchase to your account. We never see your payment details.',
         ],
         [
           'Alerts',
@@ -33,13 +33,17 @@ export function renderPrivacyPage(site: Site) {
       <h2>What we keep apart from it</h2>
       ${renderDefinitions([
         [
-          'Sign-in protection',
-          'Counts of requests and wrong codes, under a scrambled form of your e-mail and network address. They are deleted within about two days.',
+          'Protection against misuse',
+          'Your sign-in code in scrambled form, and counts of your requests and wrong codes, under a scrambled form of your e-mail address, network address or account number. They are deleted within about two days.',
         ],
         ['Problem reports', 'What you report and your note, without your name or address.'],
         [
+          'Editors’ changes',
+          'For our own editors only: each change they make, with their e-mail address. We keep this log indefinitely.',
+        ],
+        [
           'Server logs',
-          'Our host logs each request with its time, network address and URL, which can name a story or hold search words.',
+          'Our host logs each request with its time, network address and URL, which can name a story or hold search words. An error can also name your account number.',
         ],
       ])}
       <h2>What stays on your phone</h2>
