@@ -57,6 +57,23 @@ it('adds a late copy of the main headline to a large story', () => {
   expect(new Clusterer([story]).addArticle(createArticle('late', LEAK_TITLE, 40)).cluster.id).toBe('story');
 });
 
+it('keeps another event out of a large story that shares only its running subject', () => {
+  const titles = ['AI warning from ministers', 'Union fears AI', 'AI worries teachers', 'Can AI be trusted'];
+  const story = buildCluster(
+    'story',
+    Array(5)
+      .fill(titles)
+      .flat()
+      .map((title) => createArticle('story', title)),
+    false,
+  );
+  expect(
+    new Clusterer([story]).addArticle(
+      createArticle('new', 'Halden unveils AI weather forecaster for Sarn fishing fleets'),
+    ).merges,
+  ).toEqual([]);
+});
+
 describe('edited stories', () => {
   const createStory = (id, articleCount, isEdited) =>
     buildCluster(id, Array(articleCount).fill(createArticle(id, LEAK_TITLE)), isEdited);

@@ -2,7 +2,7 @@ import { DAY_MS } from '@elsesaid/domain';
 import type { Cluster } from './cluster';
 import { haveDifferentPlaces } from './haveDifferentPlaces';
 
-const BASE_SIMILARITY = 0.165;
+const BASE_SIMILARITY = 0.16;
 /** Joining two established stories is a larger error than misplacing one article. */
 const SMALLER_SIZE_EXPONENT = 0.12;
 
@@ -11,6 +11,10 @@ const MAX_CROWDING = 18;
 const CLUSTERS_PER_CROWDING_UNIT = 300;
 const CROWDING_EXPONENT = 0.5;
 const CROWDING_RELIEF_EXPONENT = 0.4;
+
+/** The stem weight of a typical article that has only a title. */
+const TYPICAL_TITLE_WEIGHT = 95;
+const TEXT_LENGTH_EXPONENT = 0.14;
 
 const TIME_PENALTY_PER_CUBED_DAY = 1.5;
 
@@ -28,6 +32,14 @@ function computeCrowdingFactor(clusterCount: number, largerSize: number): number
   return crowding ** (CROWDING_EXPONENT / largerSize ** CROWDING_RELIEF_EXPONENT);
 }
 
+/** Descriptions add the background that a whole subject shares, and more of it the larger the story is. */
+function computeTextLengthFactor(left: Cluster, right: Cluster, largerSize: number): number {
+  const computeArticleWeight = ({ weights, articleCount }: Cluster) =>
+    weights.reduce((sum, weight) => sum + weight, 0) / articleCount;
+  const relativeLength = Math.min(computeArticleWeight(left), computeArticleWeight(right)) / TYPICAL_TITLE_WEIGHT;
+  return relativeLength ** (TEXT_LENGTH_EXPONENT * Math.log(largerSize));
+}
+
 /** Near 1 for the first hours. A day later, a widely covered story has usually moved on to a new development. */
 function computeTimeFactor(left: Cluster, right: Cluster, largerSize: number): number {
   const dayCount = Math.abs(left.meanPublishedAt - right.meanPublishedAt) / DAY_MS;
@@ -42,6 +54,7 @@ export function computeRequiredSimilarity(left: Cluster, right: Cluster, cluster
     BASE_SIMILARITY *
     smallerSize ** SMALLER_SIZE_EXPONENT *
     computeCrowdingFactor(clusterCount, largerSize) *
+    computeTextLengthFactor(left, right, largerSize) *
     computeTimeFactor(left, right, largerSize);
   const sufficientSimilarity =
     SUFFICIENT_SIMILARITY *

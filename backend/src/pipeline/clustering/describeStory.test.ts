@@ -19,6 +19,7 @@ describe('headline', () => {
     { name: 'an outlying title', title: 'Ferry timetable changes at Port Aldern' },
     { name: 'a loaded title', title: 'Nightmare as ammonia leak evacuates Port Aldern docks' },
     { name: 'a question', title: 'Did an ammonia leak evacuate Port Aldern docks?' },
+    { name: 'an ornament', title: '★ Port Aldern docks evacuated in ammonia leak' },
     { name: 'a live page', title: 'Live: Port Aldern docks evacuated in ammonia leak' },
   ])('passes over $name', ({ title }) => {
     expect(describeArticles([title, LEAK_TITLES[0], LEAK_TITLES[2]]).headline).toBeOneOf(LEAK_TITLES);

@@ -10,7 +10,7 @@ const STRENGTH_EXPONENT = 0.65;
 /** A cluster is found through its heaviest stems only. */
 const POSTED_STEM_COUNT = 24;
 /** Bounds the work of one search, whatever the size of the index. */
-const MAX_VISITED_POSTING_COUNT = 350;
+const MAX_VISITED_POSTING_COUNT = 250;
 /** A candidate shares at least this much of what the query shares with itself. */
 const MIN_OVERLAP_SHARE = 0.1;
 

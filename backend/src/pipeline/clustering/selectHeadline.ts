@@ -6,7 +6,8 @@ const MAX_HEADLINE_LENGTH = 130;
 /** Titles that do not state the event on their own. */
 const UNSUITABLE_TITLE_PATTERNS = [
   /\?|\.\.\.|…/,
-  // Section labels and outlet names.
+  // Section labels, outlet names and ornaments.
+  /^[A-Z]{5,}:|^Watch |[\p{So}\u2190-\u21ff]/u,
   /\||•|^(?:live|watch|video|opinion|analysis|explainer|exclusive|breaking|editorial|review)\b[^:]{0,10}:/i,
   /\blive(?: updates| blog|:)|[-–—] (?:live|video|as it happened)$/i,
   // Explainers, unmarked questions and first-person pieces.

@@ -7,6 +7,8 @@ import { findSectionCategory } from './findSectionCategory';
 const FEED_SECTION_WEIGHT = 2;
 const URL_SECTION_WEIGHT = 2;
 const DESCRIPTION_WEIGHT = 0.4;
+/** `world` is also the section for general news, so another category needs more than a trace of evidence. */
+const WORLD_BIAS = 0.5;
 
 /** Each stem's weights, in the order of `CATEGORIES`. */
 const WEIGHTS_BY_STEM = new Map<string, number[]>(Object.entries(categoryWeights));
@@ -24,13 +26,14 @@ function scoreReport({ title, description, url, feedCategory }: CategorySource):
     return (
       sumWeights(titleWeights) +
       sumWeights(descriptionWeights) * DESCRIPTION_WEIGHT +
+      (category === 'world' ? WORLD_BIAS : 0) +
       (category === feedCategory ? FEED_SECTION_WEIGHT : 0) +
       (category === urlCategory ? URL_SECTION_WEIGHT : 0)
     );
   });
 }
 
-/** Returns the category with the most evidence over all of `reports`; `world` when there is none. */
+/** Returns the category with the most evidence over all of `reports`. */
 export function selectCategory(reports: CategorySource[]): Category {
   const reportScores = reports.map(scoreReport);
   const totals = CATEGORIES.map((_, index) => reportScores.reduce((sum, scores) => sum + scores[index]!, 0));
