@@ -88,6 +88,12 @@ describe('syncSnapshots', () => {
     expect((await readSnapshot('ada', 'docks')).comparison).not.toBeNull();
   });
 
+  it('stores the free part of a story whose comparison cannot be fetched', async () => {
+    fetchComparison.mockRejectedValue(new ApiError('internal', 'Outage'));
+    await syncSnapshots('ada', true);
+    expect(await readSnapshot('ada', 'docks')).toMatchObject({ story: { id: 'docks' }, comparison: null });
+  });
+
   it('updates the source count in the list', async () => {
     fetchStory.mockResolvedValue({ status: 'found', story: createStory('docks', { sourceCount: 7 }) });
     await syncSnapshots('ada', false);

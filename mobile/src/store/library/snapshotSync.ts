@@ -29,6 +29,14 @@ async function refreshSavedStory(userId: string, story: Story): Promise<void> {
   }));
 }
 
+/** Resolves to null on failure, so that the free part is still stored, unless that would erase a stored comparison. */
+function fetchOptionalComparison(storyId: string) {
+  return fetchComparison(storyId).catch((error: unknown) => {
+    if (useSnapshotIndexStore.getState()[storyId]?.includesComparison) throw error;
+    return null;
+  });
+}
+
 async function refreshSnapshot(userId: string, storyId: string, includesComparison: boolean): Promise<void> {
   const fetchedAt = Date.now();
   const lookup = await fetchStory(storyId);
@@ -41,7 +49,7 @@ async function refreshSnapshot(userId: string, storyId: string, includesComparis
 
   const [outlets, comparison] = await Promise.all([
     fetchStoryOutlets(storyId),
-    includesComparison ? fetchComparison(storyId) : null,
+    includesComparison ? fetchOptionalComparison(storyId) : null,
   ]);
   await writeSnapshot(userId, storyId, { story, outlets, comparison, fetchedAt });
   await refreshSavedStory(userId, story);
