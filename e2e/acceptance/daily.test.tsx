@@ -5,14 +5,14 @@ import { formatShortDate } from '../../mobile/src/format/formatTime';
 import { createLogin, findStory, listDocuments, readDocument, writeDocuments } from '../support/testStack';
 import { launchApp, launchSignedIn, setAirplaneMode } from './support/phone';
 
-const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
+const pressLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
 const findTopStory = () => findStory(() => true);
 const readUser = ({ userId }) => readDocument(`users/${userId}`);
 const listSavedStories = ({ userId }) => listDocuments(`users/${userId}/savedStories`);
 
 async function saveTopStory() {
   const story = await findTopStory();
-  await press(`Save story: ${story.headline}`);
+  await pressLabel(`Save story: ${story.headline}`);
   return story;
 }
 
@@ -25,14 +25,14 @@ async function storeSave({ userId }, { id: storyId, headline, sourceCount }) {
 }
 
 async function followTopic(name) {
-  await press('Topics');
+  await pressLabel('Topics');
   fireEvent.changeText(await screen.findByLabelText('Search topics'), name);
-  await press(`Follow ${name}`);
+  await pressLabel(`Follow ${name}`);
 }
 
 async function enableAlerts(login) {
-  await press('Account');
-  await press('Alerts');
+  await pressLabel('Account');
+  await pressLabel('Alerts');
   await waitFor(async () => expect((await readUser(login)).pushToken).not.toBeNull());
 }
 
@@ -41,7 +41,7 @@ describe('Saved', () => {
     await launchSignedIn();
     const story = await saveTopStory();
     await setAirplaneMode(true);
-    await press('Saved');
+    await pressLabel('Saved');
     const saveDate = formatShortDate(Date.now(), Date.now());
     expect(
       await screen.findByLabelText(`${story.headline}, ${story.sourceCount} sources, Saved ${saveDate}`),
@@ -66,7 +66,7 @@ describe('Saved', () => {
     await launchApp({ login, launchUrl: 'elsesaid://saved' });
     await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain(`snapshots/${story.id}`));
     await setAirplaneMode(true);
-    await press(/, Saved 1 Jan 1970$/);
+    await pressLabel(/, Saved 1 Jan 1970$/);
     expect(await screen.findByText('Summary')).toBeOnTheScreen();
   });
 
@@ -87,7 +87,7 @@ describe('Saved', () => {
     await saveTopStory();
     await storeSave(login, story);
     await setAirplaneMode(false);
-    await press('Saved');
+    await pressLabel('Saved');
     await screen.findByText('Saved 1 Jan 1970');
     expect(await readDocument(`users/${login.userId}/counters/savedStories`)).toMatchObject({ count: 1 });
   });
@@ -98,10 +98,10 @@ describe('Saved', () => {
     await storeSave(login, story);
     await launchApp({ login, launchUrl: 'elsesaid://saved' });
     await screen.findByText('Saved 1 Jan 1970');
-    await press(`Remove from Saved: ${story.headline}`);
+    await pressLabel(`Remove from Saved: ${story.headline}`);
     await screen.findByText('Save a story to find it here.');
     await waitFor(async () => expect(await listSavedStories(login)).toEqual([]));
-    await press('Undo');
+    await pressLabel('Undo');
     await waitFor(async () => expect(await listSavedStories(login)).toMatchObject([{ storyId: story.id, savedAt: 1 }]));
   });
 });
@@ -123,7 +123,7 @@ describe('Topics', () => {
     await waitFor(async () => expect(await listDocuments(`users/${userId}/follows`)).toHaveLength(50));
 
     fireEvent.changeText(screen.getByLabelText('Search topics'), topics[50].name);
-    await press(`Follow ${topics[50].name}`);
+    await pressLabel(`Follow ${topics[50].name}`);
     expect(await screen.findByText(/^Limit reached/)).toBeOnTheScreen();
     expect(screen.getByLabelText(`Follow ${topics[50].name}`)).not.toBeChecked();
   });
@@ -138,7 +138,7 @@ describe('Search', () => {
     const { headline } = await findTopStory();
     await screen.findByText(headline);
     await setAirplaneMode(isOffline);
-    await press('Search');
+    await pressLabel('Search');
     fireEvent.changeText(await screen.findByLabelText('Headline, topic or outlet'), headline.toUpperCase());
     await screen.findByText('1 story');
     expect(screen.getByText(headline)).toBeOnTheScreen();
@@ -150,8 +150,8 @@ describe('alerts', () => {
     const { services } = await launchSignedIn();
     services.push.state.promptAnswer = 'denied';
     await followTopic('Privacy');
-    await press('Back');
-    await press('Account');
+    await pressLabel('Back');
+    await pressLabel('Account');
     expect(await screen.findByText('Enable in Settings')).toBeOnTheScreen();
     expect(services.push.state.promptCount).toBe(1);
   });
@@ -176,7 +176,7 @@ describe('alerts', () => {
     const { login } = await launchSignedIn();
     await enableAlerts(login);
     await setAirplaneMode(true);
-    await press('Sign out');
+    await pressLabel('Sign out');
     await screen.findByLabelText('E-mail address');
     await launchApp();
     await setAirplaneMode(false);
@@ -190,8 +190,8 @@ describe('Account', () => {
     await screen.findByText((await findTopStory()).headline);
     await setAirplaneMode(true);
     await saveTopStory();
-    await press('Account');
-    await press('Sign out');
+    await pressLabel('Account');
+    await pressLabel('Sign out');
     expect(await screen.findByText('1 change to your saved stories and topics')).toBeOnTheScreen();
   });
 
@@ -200,16 +200,16 @@ describe('Account', () => {
     const story = await saveTopStory();
     fireEvent.press(screen.getByText(story.headline));
     await screen.findByText('Summary');
-    await press('Back');
+    await pressLabel('Back');
     await enableAlerts(login);
-    await press('Sign out');
+    await pressLabel('Sign out');
     await screen.findByLabelText('E-mail address');
 
     const nextLogin = await createLogin();
     await act(() => signInWithCustomToken(services.firebase.auth, nextLogin.customToken));
     await screen.findByLabelText(`Save story: ${story.headline}`);
     expect(screen.queryByText('Read')).toBeNull();
-    await press('Saved');
+    await pressLabel('Saved');
     expect(await screen.findByText('Save a story to find it here.')).toBeOnTheScreen();
     await waitFor(async () => {
       const storedText = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -220,11 +220,11 @@ describe('Account', () => {
   it('deletes the account after DELETE is typed', async () => {
     const { login } = await launchSignedIn();
     await saveTopStory();
-    await press('Account');
-    await press('Delete account');
+    await pressLabel('Account');
+    await pressLabel('Delete account');
     expect(await screen.findByLabelText('Delete my account')).toBeDisabled();
     fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
-    await press('Delete my account');
+    await pressLabel('Delete my account');
     await screen.findByLabelText('E-mail address');
     expect([await readUser(login), await listSavedStories(login)]).toEqual([null, []]);
   });
@@ -239,7 +239,7 @@ describe('the review prompt', () => {
       await screen.findByRole('heading', { name: headline });
     }
     expect(services.device.calls.reviewRequestCount).toBe(0);
-    await press('Back');
+    await pressLabel('Back');
     await waitFor(() => expect(services.device.calls.reviewRequestCount).toBe(1));
   });
 });

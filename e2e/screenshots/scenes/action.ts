@@ -1,4 +1,5 @@
 import { writeDocuments } from '../../support/testStack';
+import { pressButton, waitForText } from '../pageActions';
 
 const HEIGHT_ABOVE_KEYBOARD = 460;
 const MESSAGE = {
@@ -6,9 +7,7 @@ const MESSAGE = {
   body: 'Dear editor,\n\nMy children eat these meals. Please add what the study found about packed lunches.\n\nAda',
 };
 
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
-const waitForText = (page, text) => page.getByText(text).last().waitFor();
 const scrollToText = (page, text) => page.getByText(text).last().scrollIntoViewIfNeeded();
 
 async function openCampaign(page, title) {

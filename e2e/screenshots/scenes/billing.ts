@@ -1,7 +1,5 @@
 import { findStory } from '../../support/testStack';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
-const waitForText = (page, text) => page.getByText(text).last().waitFor();
+import { pressButton, waitForText } from '../pageActions';
 
 const setStoreControls = (page, controls) =>
   page.evaluate((values) => Object.assign(globalThis.elsesaidServices.billing.controls, values), controls);

@@ -1,9 +1,8 @@
+import { DAY_MS } from '@elsesaid/domain';
 import { listDocuments, writeDocuments } from '../../support/testStack';
+import { waitForText } from '../pageActions';
 
-const DAY_MS = 86_400_000;
-
-const press = (page, name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click();
-const waitForText = (page, text) => page.getByText(text).last().waitFor();
+const pressControl = (page, name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click();
 const failRequests = (page, pattern) =>
   page.route(pattern, (route) =>
     route.fulfill({ status: 500, json: {}, headers: { 'Access-Control-Allow-Origin': '*' } }),
@@ -31,12 +30,12 @@ async function storeAllFollows({ login: { userId } }) {
 }
 
 async function captureSaved({ page, capture, setOffline }) {
-  await press(page, 'Saved', 'tab');
+  await pressControl(page, 'Saved', 'tab');
   await page
     .getByRole('button', { name: /, Saved / })
     .first()
     .click();
-  await press(page, 'Back');
+  await pressControl(page, 'Back');
   await capture('saved');
 
   await setOffline(true);
@@ -54,14 +53,14 @@ async function captureSaved({ page, capture, setOffline }) {
   await waitForText(page, 'Removed from Saved');
   await capture('saved-undo');
 
-  await press(page, 'Account');
-  await press(page, 'Sign out');
+  await pressControl(page, 'Account');
+  await pressControl(page, 'Sign out');
   await waitForText(page, 'Sign out and discard?');
   await capture('account-sign-out');
 }
 
 async function captureTopics({ page, capture }) {
-  await press(page, 'Topics');
+  await pressControl(page, 'Topics');
   await page.getByRole('switch', { checked: false }).first().click();
   await waitForText(page, 'Limit reached');
   await capture('topics-limit');
@@ -72,7 +71,7 @@ async function captureTopics({ page, capture }) {
 }
 
 async function captureSearch({ page, capture, setOffline }) {
-  await press(page, 'Search');
+  await pressControl(page, 'Search');
   await waitForText(page, 'In the news today');
   await capture('search');
   await page.getByRole('searchbox').fill('north');
@@ -91,37 +90,37 @@ async function captureSearch({ page, capture, setOffline }) {
 }
 
 async function captureAccount({ page, capture }) {
-  await press(page, 'Account');
-  await press(page, 'Alerts', 'switch');
+  await pressControl(page, 'Account');
+  await pressControl(page, 'Alerts', 'switch');
   await capture('account');
-  await press(page, 'Appearance, System');
+  await pressControl(page, 'Appearance, System');
   await capture('account-appearance');
-  await press(page, 'System', 'radio');
-  await press(page, 'Outlets we read');
+  await pressControl(page, 'System', 'radio');
+  await pressControl(page, 'Outlets we read');
   await waitForText(page, 'own feeds');
   await capture('outlets');
-  await press(page, 'Back');
-  await press(page, 'Delete account');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Delete account');
   await capture('delete-account');
   await failRequests(page, /deleteAccount$/);
   await page.getByRole('textbox').fill('DELETE');
-  await press(page, 'Delete my account');
+  await pressControl(page, 'Delete my account');
   await waitForText(page, 'Couldn’t delete');
   await capture('delete-account-error');
 }
 
 async function captureNewReader({ page, capture }) {
   await page.evaluate(() => (globalThis.elsesaidServices.push.state.permission = 'denied'));
-  await press(page, 'Topics');
+  await pressControl(page, 'Topics');
   await page.getByRole('switch').first().waitFor();
   await capture('topics');
-  await press(page, 'Following 0 of 50', 'tab');
+  await pressControl(page, 'Following 0 of 50', 'tab');
   await capture('topics-empty');
-  await press(page, 'Back');
-  await press(page, 'Saved', 'tab');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Saved', 'tab');
   await waitForText(page, 'Save a story');
   await capture('saved-empty');
-  await press(page, 'Account');
+  await pressControl(page, 'Account');
   await waitForText(page, 'Enable in Settings');
   await capture('account-free-denied');
 }

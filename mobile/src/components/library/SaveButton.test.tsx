@@ -16,7 +16,7 @@ jest.useFakeTimers();
 jest.mock('../../api/library', () => ({ sendLibraryChange: async () => 'applied' }));
 // Every card is built on this frame, so its profiler sees a render of the card or of anything in it.
 jest.mock('../feed/StoryCardParts', () => {
-  const { Profiler } = require('react');
+  const { Profiler } = jest.requireActual('react');
   const parts = jest.requireActual('../feed/StoryCardParts');
   const StoryCardFrame = (props) => (
     <Profiler id={props.story.id} onRender={(storyId) => mockRecordRender(storyId)}>
