@@ -1,3 +1,4 @@
+import { mergeAnalysisRecords } from '../analysis/mergeAnalysisRecords';
 import { moveStoryCampaigns } from '../campaigns/moveStoryCampaigns';
 import { getHeadReference, type OutboxItem, type VersionedHead } from './clusterIndex/indexStorage';
 import type { StoryServices } from './commitStoryChanges';
@@ -6,7 +7,9 @@ import { resolveStory } from './resolveStory';
 async function handleOutboxItem(services: StoryServices, { storyId, event }: OutboxItem): Promise<void> {
   if (event === 'merged') {
     const targetStory = await resolveStory(services, storyId);
-    if (targetStory) await moveStoryCampaigns(services, storyId, targetStory.id);
+    if (!targetStory) return;
+    await moveStoryCampaigns(services, storyId, targetStory.id);
+    await mergeAnalysisRecords(services, storyId, targetStory.id);
     return;
   }
   await services.taskQueue.enqueue('fetchArticleText', { storyId });

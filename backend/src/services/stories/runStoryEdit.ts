@@ -28,7 +28,7 @@ export async function readEditableStory(
 
 async function deriveIndexEntry({ firestore }: StoryServices, record: StoryRecord): Promise<IndexEntry> {
   const articles = await readDocuments(getArticles(firestore), record.articleIds);
-  // A merged story has no articles, and those of an old story have expired.
+  // A merged story has no articles.
   return [record.id, articles.length === 0 ? null : buildCluster(record.id, articles, record.isEdited)];
 }
 
