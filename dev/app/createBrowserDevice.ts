@@ -14,6 +14,11 @@ export function createBrowserDevice() {
   // A browser fetches each font on first use, which would fail offline; a phone has them all in the app.
   void loadAsync(FONT_FILES).then(() => document.fonts.forEach((font) => void font.load()));
 
+  // A phone draws no focus ring around a text field or a sheet's scrim.
+  const style = document.createElement('style');
+  style.textContent = 'input, textarea, [aria-modal] [aria-label="Close"] { outline: none; }';
+  document.head.append(style);
+
   function openTab(url: string) {
     // An automated browser reads `calls` instead, and must not visit other hosts.
     if (!navigator.webdriver) open(url, '_blank', 'noopener');

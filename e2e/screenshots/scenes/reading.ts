@@ -1,11 +1,14 @@
 import { MAX_CODE_FAILURE_COUNT } from '@elsesaid/domain';
+import { join } from 'node:path';
+import { PROJECT_DIRECTORY } from '../../../dev/stack/paths';
 import { storeStoryCopy } from '../../support/storyFixtures';
-import { createUniqueId, findStory, writeDocuments } from '../../support/testStack';
+import { address, createUniqueId, findStory, writeDocuments } from '../../support/testStack';
 import { createWideComparison } from '../wideComparison';
 
 const FEED_QUERY_URL = /documents:runQuery/;
 const ANALYSIS_URL = /\/analysis$/;
 const CORS_HEADERS = { 'access-control-allow-origin': '*' };
+const THUMBNAIL_PATH = join(PROJECT_DIRECTORY, 'mobile/assets/icon.png');
 const STORY_SCROLL_DISTANCE = 640;
 const WIDE_OUTLET_COUNT = 200;
 
@@ -14,6 +17,19 @@ const pressButton = (page, name) => page.getByRole('button', { name }).first().c
 const pressTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 const waitForText = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
 const findLeakStory = () => findStory((story) => /Aldern/.test(story.headline) && story.sourceCount >= 5);
+
+/** Gives every story of a Feed page an image address, of which every third fails to load. */
+async function addThumbnails(page) {
+  await page.route(/thumbnail-\d+$/, (route) => route.fulfill({ path: THUMBNAIL_PATH }));
+  await page.route(/thumbnail-[258]$/, (route) => route.abort());
+  await page.route(FEED_QUERY_URL, async (route) => {
+    const results = await (await route.fetch()).json();
+    results.forEach(({ document }, index) => {
+      if (document) document.fields.imageUrl = { stringValue: `${address.functionsUrl}/thumbnail-${index}` };
+    });
+    await replyWith(200, results)(route);
+  });
+}
 
 async function closeSheet(page) {
   const closeButton = page.getByRole('button', { name: 'Close', exact: true });
@@ -76,6 +92,15 @@ export const scenes = [
       await setOffline(true);
       await pressTab(page, 'All');
       await capture('feed-offline');
+    },
+  },
+  {
+    name: 'feed-thumbnails',
+    role: 'reader',
+    prepare: ({ page }) => addThumbnails(page),
+    async run({ page, capture }) {
+      await waitForText(page, 'Top story');
+      await capture('feed-thumbnails');
     },
   },
   {
@@ -177,6 +202,9 @@ export const scenes = [
       await pressTab(page, 'Missing context');
       await waitForText(page, 'Left out by');
       await capture('compare-wide-missing-context');
+      await pressButton(page, /^I read/);
+      await capture('compare-wide-i-read');
+      await closeSheet(page);
       await pressButton(page, /^Evidence/);
       await capture('compare-wide-evidence');
     },

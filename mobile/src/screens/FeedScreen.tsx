@@ -16,7 +16,7 @@ const LONG_DATE_MIN_WIDTH = 390;
 
 function getFeedFilter(section: FeedSection, followedTopicIds: string[]): FeedFilter {
   if (section === 'all') return { kind: 'all' };
-  if (section === 'following') return { kind: 'following', topicIds: [...followedTopicIds].sort() };
+  if (section === 'following') return { kind: 'following', topicIds: followedTopicIds };
   return { kind: 'category', category: section };
 }
 

@@ -1,9 +1,11 @@
 import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
 import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { TextStyle } from 'react-native';
 
-export const FONT_FILES = { DMSans_400Regular, DMSans_500Medium, DMSans_700Bold };
+/** Loaded behind the splash screen; an icon is blank until its font has loaded. */
+export const FONT_FILES = { DMSans_400Regular, DMSans_500Medium, DMSans_700Bold, ...Ionicons.font };
 
 export const FONT_FAMILIES = {
   regular: 'DMSans_400Regular',

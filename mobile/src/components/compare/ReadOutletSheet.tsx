@@ -1,9 +1,29 @@
 import type { Analysis } from '@elsesaid/domain';
-import { View } from 'react-native';
+import { useMemo } from 'react';
 import { SheetHeading } from '../evidence/SheetHeading';
 import { OptionRow } from '../ui/OptionRow';
 import { OutletMark } from '../ui/OutletMark';
-import { Sheet } from '../ui/Sheet';
+import { ListSheet } from '../ui/Sheet';
+
+const NAME_COLLATOR = new Intl.Collator('en');
+
+interface OutletOption {
+  /** Null for "Any outlet". */
+  id: string | null;
+  name: string;
+  omittedCount: number;
+}
+
+function listOutletOptions({ frames, missingFacts }: Analysis): OutletOption[] {
+  const options = frames
+    .map(({ outletId, outlet }) => ({
+      id: outletId,
+      name: outlet,
+      omittedCount: missingFacts.filter((fact) => fact.omittedBy.includes(outletId)).length,
+    }))
+    .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
+  return [{ id: null, name: 'Any outlet', omittedCount: 0 }, ...options];
+}
 
 interface ReadOutletSheetProps {
   analysis: Analysis;
@@ -15,32 +35,27 @@ interface ReadOutletSheetProps {
 
 /** Chooses the outlet of the "I read" filter. */
 export function ReadOutletSheet({ analysis, outletId, onChange, isVisible, onClose }: ReadOutletSheetProps) {
-  const frames = [...analysis.frames].sort((first, second) => first.outlet.localeCompare(second.outlet));
-
-  function selectOutlet(selectedId: string | null) {
-    onChange(selectedId);
-    onClose();
-  }
-
+  const options = useMemo(() => listOutletOptions(analysis), [analysis]);
   return (
-    <Sheet label="Choose an outlet" isVisible={isVisible} onClose={onClose}>
-      <SheetHeading overline="I read" title="See what one outlet left out" />
-      <View role="radiogroup" aria-label="Outlet">
-        <OptionRow label="Any outlet" isSelected={outletId === null} onPress={() => selectOutlet(null)} />
-        {frames.map((frame) => {
-          const omittedCount = analysis.missingFacts.filter((fact) => fact.omittedBy.includes(frame.outletId)).length;
-          return (
-            <OptionRow
-              key={frame.outletId}
-              label={frame.outlet}
-              detail={omittedCount > 0 ? `${omittedCount} left out` : undefined}
-              leading={<OutletMark outlet={{ id: frame.outletId, name: frame.outlet }} />}
-              isSelected={frame.outletId === outletId}
-              onPress={() => selectOutlet(frame.outletId)}
-            />
-          );
-        })}
-      </View>
-    </Sheet>
+    <ListSheet
+      label="Choose an outlet"
+      isVisible={isVisible}
+      onClose={onClose}
+      heading={<SheetHeading overline="I read" title="See what one outlet left out" />}
+      role="radiogroup"
+      items={options}
+      renderItem={({ id, name, omittedCount }) => (
+        <OptionRow
+          label={name}
+          detail={omittedCount > 0 ? `${omittedCount} left out` : undefined}
+          leading={id !== null && <OutletMark outlet={{ id, name }} />}
+          isSelected={id === outletId}
+          onPress={() => {
+            onChange(id);
+            onClose();
+          }}
+        />
+      )}
+    />
   );
 }

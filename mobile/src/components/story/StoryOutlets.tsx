@@ -1,6 +1,6 @@
 import type { OutletLabel, Story } from '@elsesaid/domain';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { formatCount } from '../../format/formatCount';
 import { formatDayAndTime } from '../../format/formatTime';
 import { useNow } from '../../hooks/useNow';
@@ -12,7 +12,7 @@ import { SheetHeading } from '../evidence/SheetHeading';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { OutletMark } from '../ui/OutletMark';
-import { Sheet } from '../ui/Sheet';
+import { ListSheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -65,14 +65,14 @@ export function StoryOutlets({ story }: { story: Story }) {
           </Touchable>
         ))}
       </ScrollView>
-      <Sheet isVisible={isListVisible} onClose={() => setIsListVisible(false)} label="Sources">
-        <SheetHeading overline="Sources" title={`${formatCount(outlets.length, 'outlet')}, earliest first`} />
-        <View>
-          {outlets.map((outlet) => (
-            <OutletLinkRow key={outlet.id} outlet={outlet} note={formatDayAndTime(outlet.publishedAt, now)} />
-          ))}
-        </View>
-      </Sheet>
+      <ListSheet
+        label="Sources"
+        isVisible={isListVisible}
+        onClose={() => setIsListVisible(false)}
+        heading={<SheetHeading overline="Sources" title={`${formatCount(outlets.length, 'outlet')}, earliest first`} />}
+        items={outlets}
+        renderItem={(outlet) => <OutletLinkRow outlet={outlet} note={formatDayAndTime(outlet.publishedAt, now)} />}
+      />
     </>
   );
 }

@@ -22,7 +22,7 @@ export function Segments<Value extends string>({ options, value, onChange }: Seg
             onPress={() => onChange(option.value)}
             className="min-h-11 shrink grow py-1"
           >
-            <View className={clsx('grow justify-center rounded-xl px-1 py-1', isSelected && 'bg-card')}>
+            <View className={clsx('grow justify-center rounded-xl px-1 py-1', isSelected ? 'bg-card' : 'bg-subtle')}>
               <Text
                 variant="caption"
                 weight="bold"

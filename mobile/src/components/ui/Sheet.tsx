@@ -1,95 +1,69 @@
-import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
-import { ThemeView } from '../../theme/theme';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { FlatList, Keyboard, ScrollView, View } from 'react-native';
+import { SheetModal, type SheetModalProps, useSheetBottomPadding } from './SheetModal';
 
-const SLIDE_DISTANCE = 320;
-const SLIDE_TIMING = { duration: 250, easing: Easing.out(Easing.cubic) };
-const DISMISS_DISTANCE = 80;
-const MIN_BOTTOM_PADDING = 16;
-const SCRIM_MIN_HEIGHT = 60;
+const GUTTER = 20;
 
-interface SheetProps {
-  isVisible: boolean;
-  /** Called for a tap outside, a drag down, Android's back button and the screen reader's escape gesture. */
-  onClose: () => void;
-  /** Names the sheet for a screen reader. */
-  label: string;
-  /** Scrolls when it is taller than the screen. */
-  children: ReactNode;
+interface SheetProps extends SheetModalProps {
   footer?: ReactNode;
 }
 
-function SheetPanel({ onClose, children, footer }: Pick<SheetProps, 'onClose' | 'children' | 'footer'>) {
-  const insets = useSafeAreaInsets();
-  const paddingBottom = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
-  const offset = useSharedValue(SLIDE_DISTANCE);
-  useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const dragGesture = Gesture.Pan()
-    .onChange((event) => offset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
-      offset.set(withTiming(0, SLIDE_TIMING));
-    });
+/** `children` scroll when they are taller than the screen. A text field must be the last of them. */
+export function Sheet({ children, footer, ...modalProps }: SheetProps) {
+  const paddingBottom = useSheetBottomPadding();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    // iOS keeps the scroll offset when the keyboard shortens the sheet, which would hide the focused field.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollViewRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, []);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={MIN_BOTTOM_PADDING - paddingBottom}
-      className="flex-1 bg-scrim"
-      onAccessibilityEscape={onClose}
-    >
-      <Pressable
-        role="button"
-        aria-label="Close"
-        onPress={onClose}
-        style={{ flexGrow: 1, minHeight: insets.top + SCRIM_MIN_HEIGHT, outlineWidth: 0, outlineStyle: 'solid' }}
-      />
-      <Animated.View style={[{ flexShrink: 1 }, slideStyle]}>
-        <View className="shrink rounded-t-[32px] bg-card">
-          <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} className="h-8 items-center pt-2.5">
-              <View className="h-[5px] w-9 rounded-full bg-border" />
-            </View>
-          </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            className="grow-0"
-            contentContainerStyle={{ gap: 12, paddingHorizontal: 20, paddingBottom: footer ? 0 : paddingBottom }}
-          >
-            {children}
-          </ScrollView>
-          {footer ? (
-            <View className="gap-2 px-5 pt-3" style={{ paddingBottom }}>
-              {footer}
-            </View>
-          ) : null}
+    <SheetModal {...modalProps}>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        className="grow-0"
+        contentContainerStyle={{ gap: 12, paddingHorizontal: GUTTER, paddingBottom: footer ? 0 : paddingBottom }}
+      >
+        {children}
+      </ScrollView>
+      {footer ? (
+        <View className="gap-2 px-5 pt-3" style={{ paddingBottom }}>
+          {footer}
         </View>
-      </Animated.View>
-    </KeyboardAvoidingView>
+      ) : null}
+    </SheetModal>
   );
 }
 
-export function Sheet({ isVisible, label, ...props }: SheetProps) {
+/** Enough 48-point rows to fill the tallest phone, so that the sheet opens at its final height. */
+const INITIAL_ROW_COUNT = 18;
+
+interface ListSheetProps<Item> extends Omit<SheetModalProps, 'children'> {
+  heading: ReactNode;
+  role?: 'radiogroup';
+  items: Item[];
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** A sheet that renders only the rows near the screen. Unlike FlashList, FlatList can take the height of its rows. */
+export function ListSheet<Item extends { id: string | null }>(props: ListSheetProps<Item>) {
+  const { heading, role, items, renderItem, ...modalProps } = props;
+  const paddingBottom = useSheetBottomPadding();
   return (
-    <Modal
-      visible={isVisible}
-      aria-label={label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={props.onClose}
-    >
-      <GestureHandlerRootView>
-        <ThemeView>
-          <SheetPanel {...props} />
-        </ThemeView>
-      </GestureHandlerRootView>
-    </Modal>
+    <SheetModal {...modalProps}>
+      <View className="px-5 pb-3">{heading}</View>
+      <FlatList
+        role={role}
+        data={items}
+        keyExtractor={(item) => String(item.id)}
+        renderItem={({ item }) => renderItem(item)}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={5}
+        style={{ flexGrow: 0 }}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+      />
+    </SheetModal>
   );
 }

@@ -20,7 +20,7 @@ export function SkeletonCards({ label, count = 3 }: { label: string; count?: num
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={label} style={pulseStyle}>
+    <Animated.View accessible tabIndex={0} role="progressbar" aria-label={label} style={pulseStyle}>
       <View className="gap-3">
         {Array.from({ length: count }, (_, index) => (
           <Card key={index} className="gap-3 p-4">

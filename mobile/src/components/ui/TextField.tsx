@@ -19,7 +19,7 @@ function ThemedInput({ style, ...props }: InputProps) {
       cursorColor={colors.link}
       {...props}
       // iOS misplaces a single line of text when it has a line height.
-      style={[font, props.multiline && TEXT_STYLES.body, { outlineWidth: 0, outlineStyle: 'solid' }, style]}
+      style={[font, props.multiline && TEXT_STYLES.body, style]}
     />
   );
 }

@@ -7,12 +7,12 @@ const PRESS_SPRING = { stiffness: 400, damping: 25, mass: 0.5 };
 const PRESSED_SCALE_LOSS = 0.03;
 const PRESSED_OPACITY_LOSS = 0.15;
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
 }
 
 // NativeWind resolves `className` in here, after Reanimated has taken the animated style out of `style`.
-function StyledPressable(props: TouchableProps & { ref?: Ref<View> }) {
+function StyledPressable(props: PressableProps & { ref?: Ref<View> }) {
   return <Pressable {...props} />;
 }
 const AnimatedPressable = Animated.createAnimatedComponent(StyledPressable);
