@@ -1,12 +1,6 @@
-import type { Analysis, Framing, OutletFrame, Story } from '@elsesaid/domain';
+import type { Analysis, AnalysisFlag, FramingCorrection, OutletFrame, Story } from '@elsesaid/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { getCollection } from '../getCollection';
-
-export interface FramingCorrection {
-  framing: Framing;
-  /** The words of the headline that earn the label; empty for neutral. */
-  phrase: string;
-}
 
 /** Editors' decisions. They are applied whenever the analysis is read, so a later run cannot undo them. */
 export interface AnalysisCorrections {
@@ -19,7 +13,7 @@ export interface AnalysisCorrections {
 export interface AnalysisRecord {
   /** An `Analysis` as JSON, since Firestore stores no nested arrays; null before the first run and while flagged. */
   analysisJson: string | null;
-  flag: { reason: string; rejectedOutput: string; flaggedAt: number } | null;
+  flag: AnalysisFlag | null;
   corrections: AnalysisCorrections;
   /** What the last finished run read. */
   articleIds: string[];

@@ -1,8 +1,13 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createTestServices } from '../../../test/createTestServices';
-import { createPendingArticles, LEAK_TITLES, storeClusteredStory } from '../../../test/storeClusteredStory';
+import {
+  createPendingArticles,
+  LEAK_TITLES,
+  RATE_TITLES,
+  storeClusteredStory,
+} from '../../../test/storeClusteredStory';
 import { builtInAnalyzer } from '../../pipeline/analysis/builtInAnalyzer';
-import { hideStory, moveArticleOut } from '../stories/editStories';
+import { hideStory, mergeStories, moveArticleOut } from '../stories/editStories';
 import { ANALYSIS_LEASE_MS, analyzeStory } from './analyzeStory';
 import { prepareAnalysis } from './prepareAnalysis';
 import { readComparison } from './readComparison';
@@ -147,6 +152,17 @@ describe('editors', () => {
     await analyzeStory(services, storyId);
     const [frame] = (await readAnalysis(services, storyId)).frames;
     expect(frame).toMatchObject({ framing: 'alarmist', framingHighlights: [{ start: 0, end: 7 }] });
+  });
+
+  it('keeps a corrected framing when the story is merged into another', async () => {
+    const { services, storyId } = await createDueStory();
+    await analyzeStory(services, storyId);
+    await correctFraming(services, storyId, 'outlet0', { framing: 'alarmist', phrase: 'Ammonia' });
+    const laterArticles = createPendingArticles('rate', RATE_TITLES, { publishedAt: services.getCurrentTime() });
+    const target = await storeClusteredStory(services, laterArticles);
+    await mergeStories(services, storyId, target.id);
+    await runDueAnalysis(services, target.id);
+    expect((await readAnalysis(services, storyId)).frames[0]).toMatchObject({ framing: 'alarmist' });
   });
 
   it('stores the time of a correction on the story', async () => {
