@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { fetchFeedPage } from '../api/feed';
 import { queryClient } from '../store/queryClient';
 import { useFeed } from './useFeed';
@@ -8,6 +8,9 @@ jest.mock('../api/feed', () => ({ fetchFeedPage: jest.fn() }));
 
 const FILTER = { kind: 'category', category: 'world' };
 
+const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+const countLaterPages = () =>
+  queryClient.getQueriesData({ queryKey: ['laterFeedPages'] }).flatMap(([, data]) => data?.pages ?? []).length;
 const replyWithPage = (ids, nextCursor = null) =>
   fetchFeedPage.mockResolvedValueOnce({ stories: ids.map((id) => ({ id })), nextCursor });
 const listIds = (feed) => feed.current.stories?.map((story) => story.id);
@@ -15,7 +18,6 @@ const waitForIds = (feed, ids) => waitFor(() => expect(listIds(feed)).toEqual(id
 
 async function renderFeed() {
   replyWithPage(['a', 'b'], { id: 'b', rankScore: 1 });
-  const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
   const { result } = renderHook(() => useFeed(FILTER), { wrapper });
   await waitForIds(result, ['a', 'b']);
   return result;
@@ -26,6 +28,12 @@ async function refreshWhileScrolled(feed) {
   replyWithPage(['new', 'b']);
   await act(() => feed.current.refresh());
   await waitFor(() => expect(feed.current.hasNewStories).toBe(true));
+}
+
+async function loadSecondPage(feed) {
+  replyWithPage(['c']);
+  act(() => feed.current.loadMore());
+  await waitForIds(feed, ['a', 'b', 'c']);
 }
 
 beforeEach(() => queryClient.clear());
@@ -48,4 +56,20 @@ it('appends the next page without repeating a story', async () => {
   replyWithPage(['a', 'c']);
   act(() => feed.current.loadMore());
   await waitForIds(feed, ['a', 'b', 'c']);
+});
+
+it('keeps the later pages in the cache when the Feed opens again', async () => {
+  await loadSecondPage(await renderFeed());
+  screen.unmount();
+  renderHook(() => useFeed(FILTER), { wrapper });
+  expect(countLaterPages()).toBe(1);
+});
+
+it('discards the later pages when the first page is refreshed', async () => {
+  const feed = await renderFeed();
+  await loadSecondPage(feed);
+  replyWithPage(['new', 'a']);
+  await act(() => feed.current.refresh());
+  await waitForIds(feed, ['new', 'a']);
+  expect(countLaterPages()).toBe(0);
 });

@@ -22,7 +22,10 @@ async function fetchFirstPage(filter: FeedFilter): Promise<FeedPage> {
 /** The pages that continue one fetch of the first page. They load only on request and are never fetched again. */
 function useLaterPages(filter: FeedFilter, { page, fetchedAt }: FetchedPage) {
   useEffect(() => {
-    queryClient.removeQueries({ queryKey: ['laterFeedPages', filter], type: 'inactive' });
+    queryClient.removeQueries({
+      queryKey: ['laterFeedPages', filter],
+      predicate: ({ queryKey }) => queryKey.at(-1) !== fetchedAt,
+    });
   }, [filter, fetchedAt]);
 
   return useInfiniteQuery({

@@ -66,3 +66,10 @@ it('dismisses the toast on sign-out', async () => {
   await signOut();
   expect(useToastStore.getState().toast).toBeNull();
 });
+
+it('signs the user in when the device’s storage is full', async () => {
+  await signOut();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+  await emitFirebaseUser('bob');
+  expect(useSessionStore.getState().userId).toBe('bob');
+});

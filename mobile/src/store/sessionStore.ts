@@ -45,7 +45,8 @@ async function switchUser(userId: string | null): Promise<void> {
       [stopPersistingQueries] = await Promise.all([
         persistQueryCache(userId),
         loadUserStores(),
-        AsyncStorage.setItem(SESSION_KEY, userId),
+        // When storage is full, the next launch learns the id from Firebase instead.
+        AsyncStorage.setItem(SESSION_KEY, userId).catch(() => undefined),
       ]);
     }
   }

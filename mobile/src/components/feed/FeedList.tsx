@@ -3,6 +3,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { type FeedFilter, useFeed } from '../../hooks/useFeed';
 import { Chip } from '../ui/Chip';
 import { RefreshControl } from '../ui/RefreshControl';
@@ -55,6 +56,7 @@ function FeedFooter({ feed }: { feed: Feed }) {
 export function FeedList({ filter }: { filter: FeedFilter }) {
   const feed = useFeed(filter);
   const listRef = useRef<FlashListRef<Story>>(null);
+  const isMotionReduced = useReducedMotion();
   useScrollToTop(listRef);
 
   return (
@@ -90,7 +92,7 @@ export function FeedList({ filter }: { filter: FeedFilter }) {
             icon="arrow-up"
             variant="solid"
             className="absolute top-2 self-center"
-            onPress={() => listRef.current?.scrollToTop({ animated: true })}
+            onPress={() => listRef.current?.scrollToTop({ animated: !isMotionReduced })}
           />
         )}
       </View>
