@@ -9,6 +9,7 @@ import { ProportionBar } from './ProportionBar';
 export function FramingSummary({ rows }: { rows: OutletRow[] }) {
   const counts = countFramings(rows);
   const labelledCount = rows.filter((row) => row.framing !== null).length;
+  const isAllNeutral = counts.length === 1 && counts[0]?.framing === 'neutral';
   return (
     <Card accessible className="gap-3 p-4">
       <Text variant="overline">How {formatCount(labelledCount, 'outlet frames', 'outlets frame')} it</Text>
@@ -19,6 +20,7 @@ export function FramingSummary({ rows }: { rows: OutletRow[] }) {
             {count} {FRAMING_LABELS[framing]}
           </Text>
         ))}
+        {isAllNeutral && <Text variant="caption">We found no loaded wording</Text>}
       </View>
     </Card>
   );

@@ -11,8 +11,8 @@ import { Span, Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 import { ProportionBar } from './ProportionBar';
 
-const GRID_COLUMN_COUNT = 6;
-const MAX_GRID_OUTLET_COUNT = 2 * GRID_COLUMN_COUNT;
+const MAX_GRID_COLUMN_COUNT = 6;
+const MAX_GRID_OUTLET_COUNT = 2 * MAX_GRID_COLUMN_COUNT;
 const MAX_NAMED_OUTLET_COUNT = 5;
 const UNREPORTED_MARK_OPACITY = 0.4;
 
@@ -29,7 +29,9 @@ function CoverageChart({ fact, getOutlet }: FactProps) {
     }));
     return <ProportionBar parts={parts} />;
   }
-  const cellWidth = `${Math.floor(100 / Math.min(fact.coverage.length, GRID_COLUMN_COUNT))}%` as const;
+  const rowCount = Math.ceil(fact.coverage.length / MAX_GRID_COLUMN_COUNT);
+  const columnCount = Math.ceil(fact.coverage.length / rowCount);
+  const cellWidth = `${Math.floor(100 / columnCount)}%` as const;
   return (
     <View aria-hidden className="flex-row flex-wrap justify-center gap-y-2.5 rounded-2xl bg-subtle pb-2 pt-2.5">
       {fact.coverage.map(({ outletId, status }) => (
