@@ -7,6 +7,8 @@ import { defineSchedule, defineTask } from './defineJob';
 
 const ANALYSIS_TASK_OPTIONS = {
   memory: '1GiB',
+  // Parsing a story's pages blocks the instance, and would make other stories' requests time out.
+  concurrency: 1,
   timeoutSeconds: ANALYSIS_LEASE_MS / SECOND_MS,
   rateLimits: { maxConcurrentDispatches: 8 },
 } as const;
