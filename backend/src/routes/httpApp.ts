@@ -42,11 +42,11 @@ export function defineHttpFunction(app: Hono, options: HttpsOptions = {}) {
   return onRequest(options, getRequestListener(app.fetch, { overrideGlobalObjects: false }));
 }
 
-/** Verifies the request's bearer token; `checkRevoked` costs one Auth lookup. */
-export async function authenticateRequest(auth: Auth, context: Context, checkRevoked = false): Promise<DecodedIdToken> {
+/** Verifies the request's bearer token. A deleted user's unexpired token passes. */
+export async function authenticateRequest(auth: Auth, context: Context): Promise<DecodedIdToken> {
   const idToken = context.req.header('Authorization')?.replace(/^Bearer /, '') ?? '';
   try {
-    return await auth.verifyIdToken(idToken, checkRevoked);
+    return await auth.verifyIdToken(idToken);
   } catch {
     throw new RefusalError('unauthenticated', 'The Authorization header holds no valid ID token');
   }

@@ -36,7 +36,7 @@ async function storeCorrection(
     const analysis = getCorrectedAnalysis(record);
     if (!record || !analysis) throw new RefusalError('not-found', 'This story has no analysis to correct.');
     const corrections = { ...record.corrections, ...getChanges(analysis, record.corrections) };
-    transaction.update(reference, { corrections });
+    transaction.set(reference, { ...record, corrections });
     transaction.update(getStories(firestore).doc(storyId), { correctedAt: getCurrentTime() });
   });
 }
