@@ -73,3 +73,11 @@ it('discards the later pages when the first page is refreshed', async () => {
   await waitForIds(feed, ['new', 'a']);
   expect(countLaterPages()).toBe(0);
 });
+
+it('returns a new list after a refresh that changes no story', async () => {
+  const feed = await renderFeed();
+  const { stories } = feed.current;
+  replyWithPage(['a', 'b'], { id: 'b', rankScore: 1 });
+  await act(() => feed.current.refresh());
+  await waitFor(() => expect(feed.current.stories).not.toBe(stories));
+});

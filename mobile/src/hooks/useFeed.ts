@@ -47,6 +47,8 @@ export function useFeed(filter: FeedFilter) {
   const firstPageQuery = useQuery({
     queryKey: ['feed', filter],
     queryFn: () => fetchFirstPage(filter),
+    // Every refresh discards the later pages, and FlashList asks for them again only when its data is a new array.
+    structuralSharing: false,
     meta: { isPinned: filter.kind !== 'following' },
   });
   const latest = { page: firstPageQuery.data, fetchedAt: firstPageQuery.dataUpdatedAt };

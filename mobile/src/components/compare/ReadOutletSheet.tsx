@@ -5,8 +5,6 @@ import { OptionRow } from '../ui/OptionRow';
 import { OutletMark } from '../ui/OutletMark';
 import { ListSheet } from '../ui/Sheet';
 
-const NAME_COLLATOR = new Intl.Collator('en');
-
 interface OutletOption {
   /** Null for "Any outlet". */
   id: string | null;
@@ -15,13 +13,14 @@ interface OutletOption {
 }
 
 function listOutletOptions({ frames, missingFacts }: Analysis): OutletOption[] {
+  const collator = new Intl.Collator('en');
   const options = frames
     .map(({ outletId, outlet }) => ({
       id: outletId,
       name: outlet,
       omittedCount: missingFacts.filter((fact) => fact.omittedBy.includes(outletId)).length,
     }))
-    .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
+    .sort((first, second) => collator.compare(first.name, second.name));
   return [{ id: null, name: 'Any outlet', omittedCount: 0 }, ...options];
 }
 

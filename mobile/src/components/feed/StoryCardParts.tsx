@@ -55,6 +55,8 @@ export function StoryThumbnail({ imageUrl }: Pick<Story, 'imageUrl'>) {
   if (imageUrl === null || imageUrl === failedUrl) return null;
   return (
     <Image
+      // A reused view would keep the previous story's picture until this one has loaded.
+      key={imageUrl}
       aria-hidden
       alt=""
       source={{ uri: imageUrl }}
