@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { Image, View } from 'react-native';
 import { formatCount } from '../../format/formatCount';
 import { seedStoryQuery } from '../../hooks/storyQueries';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SaveButton } from '../library/SaveButton';
 import { Badge } from '../ui/Badge';
 import { CARD_CLASS_NAME } from '../ui/Card';
@@ -48,11 +49,12 @@ export function StoryCardFrame(props: StoryCardProps & { variant: 'card' | 'hero
   );
 }
 
-/** Takes no space when there is no image or it fails to load. */
+/** Takes no space when there is no image, it fails to load, or the headline needs the whole width. */
 export function StoryThumbnail({ imageUrl }: Pick<Story, 'imageUrl'>) {
   // The list reuses this component for other stories, so the state names the URL that failed.
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  if (imageUrl === null || imageUrl === failedUrl) return null;
+  const isLargeText = useIsLargeText();
+  if (imageUrl === null || imageUrl === failedUrl || isLargeText) return null;
   return (
     <Image
       // A reused view would keep the previous story's picture until this one has loaded.
@@ -62,7 +64,7 @@ export function StoryThumbnail({ imageUrl }: Pick<Story, 'imageUrl'>) {
       source={{ uri: imageUrl }}
       resizeMethod="resize"
       onError={() => setFailedUrl(imageUrl)}
-      className="h-[76px] w-[76px] rounded-[20px] bg-subtle"
+      className="aspect-square w-[23%] self-start rounded-2xl bg-subtle"
     />
   );
 }
