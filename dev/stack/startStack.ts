@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@elsesaid/domain';
 import { serve } from '@hono/node-server';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
@@ -18,6 +19,9 @@ import { getEmulatorEnvironment } from './emulatorEnvironment';
 import { runFirstIngestion } from './runFirstIngestion';
 import { getStackAddress, getStackPorts, LOOPBACK_HOST } from './stackAddress';
 import { startEmulators } from './startEmulators';
+
+// A test process can be busy for longer than Node's default of 5 seconds, and would then reuse a closed socket.
+const KEEP_ALIVE_TIMEOUT_MS = 10 * MINUTE_MS;
 
 interface StackOptions {
   /** The address at which clients reach the stack. */
@@ -58,7 +62,13 @@ export async function startStack({
     .route('/store', createFakeStoreApp());
   if (hasTestControls)
     devServer.route('/inbox', inbox.app).route('/controls', createTestControls(services, address.devServerUrl));
-  serve({ fetch: devServer.fetch, hostname: bindHost, port: ports.devServer, overrideGlobalObjects: false });
+  serve({
+    fetch: devServer.fetch,
+    hostname: bindHost,
+    port: ports.devServer,
+    overrideGlobalObjects: false,
+    serverOptions: { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+  });
   inbox.smtpServer.listen(ports.smtp, LOOPBACK_HOST);
 
   printLine('Starting the Firebase emulators…');
