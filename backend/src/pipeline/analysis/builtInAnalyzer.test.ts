@@ -56,6 +56,15 @@ describe('builtInAnalyzer', () => {
     expect((await listSentences([column, ...createFerryArticles()])).join(' ')).not.toContain('shames');
   });
 
+  it('does not state as fact what another outlet shows to be a quote', async () => {
+    const statement = 'Skerry ferries remain the safest boats in the whole country';
+    const sentences = await listSentences([
+      createSourceArticle('herald', [FERRY_LEAD, `${statement}.`]),
+      createSourceArticle('courier', [FERRY_LEAD, FERRY_RESCUE, `“${statement},” said Ana Ruiz.`]),
+    ]);
+    expect(sentences).not.toContain(`${statement}.`);
+  });
+
   it('tells the later value of a figure that changed', async () => {
     const sentences = await listSentences([
       createSourceArticle('herald', [FERRY_LEAD, 'Twelve people were treated in hospital for cuts.']),

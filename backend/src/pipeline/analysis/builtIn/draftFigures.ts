@@ -8,6 +8,8 @@ import type { ParsedStory } from '../text/parseStory';
 import { findMeasurements, type Measurement } from './findMeasurements';
 
 const MIN_SHARED_CONTEXT = 0.4;
+/** Values further apart than this measure different things. */
+const MAX_VALUE_RATIO = 5;
 const MAX_COMPARED_MEASUREMENT_COUNT = 40;
 const CASUALTY_KEY_PATTERN = /^people (?:die|injur|miss|displac|evacu|hospit)$/;
 const MAX_CASUALTY_PROSE_INDEX = 5;
@@ -57,7 +59,9 @@ function statesValueOf({ sentence }: Measurement, { quantity }: Measurement): bo
 }
 
 function isDisagreement(first: Measurement, second: Measurement): boolean {
+  const values = [first.quantity.value, second.quantity.value];
   return (
+    Math.max(...values) <= MAX_VALUE_RATIO * Math.min(...values) &&
     first.sentence.article.source.outletId !== second.sentence.article.source.outletId &&
     !isCompatible(first, second) &&
     hasSameContext(first, second) &&

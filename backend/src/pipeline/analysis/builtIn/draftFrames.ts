@@ -1,6 +1,7 @@
+import type { TextRange } from '@elsesaid/domain';
 import type { DraftFrame } from '../analysisDraft';
 import { labelFraming } from '../framing/labelFraming';
-import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
+import { type ArticleSentence, hasQuotation, type ParsedArticle } from '../text/parseArticle';
 import { countWords, isVerb } from '../text/parseSentences';
 import type { ParsedStory } from '../text/parseStory';
 import { findSpeaker } from './findSpeaker';
@@ -12,6 +13,16 @@ const MAX_QUOTE_CANDIDATE_COUNT = 12;
 /** Such a quote answers something that the reader of the quote alone has not seen. */
 const DEPENDENT_OPENING_PATTERN =
   /^(?:And|But|So|Or|Because|That|Those|These|It|He|She|They|His|Her|Their|Also|Then|Yes|No,)\b/;
+const MARKUP_PATTERN = /[@#[]|\.\.\.|…/;
+const SCORES = {
+  speaker: 3,
+  wholeSentence: 3,
+  headlineTerm: 0.5,
+  dependentOpening: -1.5,
+  markup: -1,
+  extraWord: -0.1,
+  alreadyShown: -2,
+};
 
 interface QuoteCandidate {
   quote: string;
@@ -19,46 +30,46 @@ interface QuoteCandidate {
   score: number;
 }
 
-function listQuotes(sentence: ArticleSentence): QuoteCandidate[] {
-  const { article, paragraph, start, text, tokens } = sentence;
-  const titleTerms = article.sentences[0]?.terms;
-  return paragraph.quotations
-    .filter((range) => range.start >= start && range.start < start + text.length)
-    .flatMap((range) => {
-      const quote = paragraph.text
-        .slice(range.start, range.end)
-        .trim()
-        .replace(/(?<!\.)[.,]$/, '');
-      const wordCount = countWords(quote);
-      const quotedTokens = tokens.filter(
-        (token) => start + token.start >= range.start && start + token.start < range.end,
-      );
-      const hasVerb = quotedTokens.some(isVerb);
-      if (wordCount < MIN_QUOTE_WORD_COUNT || wordCount > MAX_QUOTE_WORD_COUNT || !hasVerb) return [];
-      // Words in title case are the name of a work.
-      if (!/ \p{Ll}{4}/u.test(quote)) return [];
+function createQuoteCandidate(sentence: ArticleSentence, range: TextRange): QuoteCandidate | null {
+  const { article, paragraph, start, tokens, proseIndex } = sentence;
+  // The closing comma or full stop belongs to the reporter's sentence.
+  const quote = paragraph.text
+    .slice(range.start, range.end)
+    .trim()
+    .replace(/(?<!\.)[.,]$/, '');
+  const wordCount = countWords(quote);
+  const quotedTokens = tokens.filter((token) => start + token.start >= range.start && start + token.start < range.end);
+  if (wordCount < MIN_QUOTE_WORD_COUNT || wordCount > MAX_QUOTE_WORD_COUNT || !quotedTokens.some(isVerb)) return null;
+  // Words in title case are the name of a work.
+  if (!/ \p{Ll}{4}/u.test(quote)) return null;
 
-      const speaker = findSpeaker(sentence, range);
-      const isWholeSentence = /^[\p{Lu}\d]/u.test(quote);
-      if (!speaker && !isWholeSentence) return [];
-      const titleTermCount = quotedTokens.filter(({ term }) => term && titleTerms?.has(term)).length;
-      const score =
-        (speaker ? 3 : 0) +
-        (isWholeSentence ? 3 : 0) +
-        (DEPENDENT_OPENING_PATTERN.test(quote) ? -1.5 : 0) +
-        (/[@#[]|\.\.\.|…/.test(quote) ? -1 : 0) +
-        Math.min(titleTermCount, 2) * 0.4 -
-        Math.max(0, wordCount - IDEAL_QUOTE_WORD_COUNT) * 0.06 -
-        Math.log1p(sentence.proseIndex ?? 0);
-      return [{ quote, speaker, score }];
-    });
+  const speaker = findSpeaker(sentence, range);
+  const isWholeSentence = /^[\p{Lu}\d]/u.test(quote);
+  if (!speaker && !isWholeSentence) return null;
+  const isOnHeadline = quotedTokens.some(({ term }) => term && article.sentences[0]?.terms.has(term));
+  const score =
+    (speaker ? SCORES.speaker : 0) +
+    (isWholeSentence ? SCORES.wholeSentence : 0) +
+    (isOnHeadline ? SCORES.headlineTerm : 0) +
+    (DEPENDENT_OPENING_PATTERN.test(quote) ? SCORES.dependentOpening : 0) +
+    (MARKUP_PATTERN.test(quote) ? SCORES.markup : 0) +
+    Math.max(0, wordCount - IDEAL_QUOTE_WORD_COUNT) * SCORES.extraWord -
+    Math.log1p(proseIndex ?? 0);
+  return { quote, speaker, score };
+}
+
+function listQuotes(sentence: ArticleSentence): QuoteCandidate[] {
+  return sentence.paragraph.quotations
+    .filter(({ start }) => start >= sentence.start && start < sentence.start + sentence.text.length)
+    .map((range) => createQuoteCandidate(sentence, range))
+    .filter((candidate) => candidate !== null);
 }
 
 /** Prefers an early, whole, attributed quote that no earlier outlet's row shows. */
 function selectQuote(article: ParsedArticle, shownQuotes: Set<string>): QuoteCandidate | undefined {
-  const getScore = ({ quote, score }: QuoteCandidate) => score - (shownQuotes.has(quote) ? 2 : 0);
+  const getScore = ({ quote, score }: QuoteCandidate) => score + (shownQuotes.has(quote) ? SCORES.alreadyShown : 0);
   return article.prose
-    .filter(({ text }) => /[“"‘]| '|^'/.test(text))
+    .filter(hasQuotation)
     .slice(0, MAX_QUOTE_CANDIDATE_COUNT)
     .flatMap(listQuotes)
     .sort((first, second) => getScore(second) - getScore(first))[0];

@@ -8,7 +8,7 @@ import { parseClaim, type Sentence } from '../text/parseSentences';
 import type { ParsedStory } from '../text/parseStory';
 import { type Candidate, isRepetition } from './listCandidates';
 import { rankFacts } from './rankFacts';
-import { toDraftClaim } from './references';
+import { toDraftClaim } from './toDraftClaims';
 
 const MAX_JUDGED_CANDIDATE_COUNT = 30;
 const MIN_CLEAR_REPORT_SHARE = 0.8;

@@ -2,11 +2,12 @@ import type { AnalysisDraft, DraftClaim } from '../analysisDraft';
 import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import { computeTermShare } from '../text/parseSentences';
 import { type Candidate, getProminence } from './listCandidates';
-import { countUnknownReferences, toDraftClaims } from './references';
+import { countUnknownReferences } from './references';
 import { collectTerms, selectNext } from './selection';
+import { toDraftClaims } from './toDraftClaims';
 
-const MAX_FULL_STORY_SENTENCE_COUNT = 9;
-const MAX_PARAGRAPH_SENTENCE_COUNT = 3;
+const MAX_FULL_STORY_SENTENCE_COUNT = 8;
+const MAX_PARAGRAPH_SENTENCE_COUNT = 2;
 const MIN_DETAIL_SCORE = 0.07;
 const ASIDE_FACTOR = 0.6;
 const UNCONFIRMED_FACTOR = 0.7;

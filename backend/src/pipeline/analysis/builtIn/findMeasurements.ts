@@ -9,7 +9,7 @@ const LOWER_BOUND_PATTERN = /(?:more than|over) $/i;
 const UPPER_BOUND_PATTERN = /(?:fewer than|less than|as many as|as much as|up to|under) $/i;
 /** A part, an increment, a rate or an end of a range is not the quantity itself. */
 const PARTIAL_BEFORE_PATTERN =
-  /(?:\b(?:another|additional|further|extra|other|first|last|remaining|including|where|between|from|of the|every|each)|\d\S* (?:to|and|or)|[\d-]) ?$/i;
+  /(?:\b(?:another|additional|further|extra|other|first|last|remaining|including|where|which \w+|between|from|of the|every|each)|\d\S* (?:to|and|or)|[\d-]) ?$/i;
 const PARTIAL_AFTER_PATTERN =
   /^(?:[-–:]| (?:more|other|additional|extra|of (?:the|them|those|whom|which|its|their)|out of|in \d+|(?:to|or|and) \W?\d)\b)/i;
 /** A unit does not say what is measured. */
@@ -24,6 +24,7 @@ const LABEL_BY_MONEY_VERB = new Map([
   ['pay', 'amount paid'],
   ['raise', 'amount raised'],
 ]);
+const PERSONAL_RELATIVE_PATTERN = /^(people|customers|workers|residents|patients) that/;
 const PEOPLE_NOUN_PATTERN = /^(?:people|person)$/;
 const TOLL_PATTERN = /\b(?:death toll|number of (?:dead|deaths))\b[^,.\d]{0,60}\b(?:to|at|of|reached|is) $/i;
 
@@ -83,19 +84,15 @@ function readCountSubject({ nounTokens }: Quantity, tokensBefore: Token[], token
 
   const governingVerb = tokensBefore.at(-1);
   const predicate = readPredicate(tokensAfter.slice(nounTokens.length));
-  if (predicate)
-    return {
-      key: `${nounKey} ${predicate.key}`,
-      label: `${nounLabel}${predicate.label}`.replace(/^(people|customers|workers|residents|patients) that/, '$1 who'),
-    };
+  if (predicate) {
+    const label = `${nounLabel}${predicate.label}`.replace(PERSONAL_RELATIVE_PATTERN, '$1 who');
+    return { key: `${nounKey} ${predicate.key}`, label };
+  }
   if (governingVerb?.partOfSpeech !== 'VERB' || !governingVerb.term) return null;
-  const participle = governingVerb.text.replace(/ing$/, 'ed');
+  const verbText = governingVerb.text.replace(/^(kill|injur|wound)ing$/, '$1ed');
   return {
     key: `${nounKey} ${governingVerb.term}`,
-    label:
-      /^(?:kill|injur|wound)ed$/.test(participle) || governingVerb.text.endsWith('ed')
-        ? `${nounLabel} ${participle}`
-        : nounLabel,
+    label: verbText.endsWith('ed') ? `${nounLabel} ${verbText}` : nounLabel,
   };
 }
 

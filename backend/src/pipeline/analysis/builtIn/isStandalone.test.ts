@@ -23,6 +23,7 @@ describe('isStandalone', () => {
     { name: 'a demonstrative', input: 'This route carries most of the island’s food.' },
     { name: 'a connective that cannot be cut', input: 'Instead, the operator hired a smaller boat from Norway.' },
     { name: 'a number without its noun', input: 'By noon, only 18 percent had been refunded to passengers.' },
+    { name: 'a list item', input: 'Be able to inspect every boat in the harbour.' },
     { name: 'a caption', input: 'Passengers wave as a lifeboat enters the harbour at Inverlow.' },
     { name: 'an address to the reader', input: 'You can find the new timetable on the operator’s website.' },
     {

@@ -1,6 +1,6 @@
 import { type ArticleSentence, getNarrationTokens } from '../text/parseArticle';
-import { countWords, isNoun, isVerb, type Token } from '../text/parseSentences';
-import { isSurname } from './people';
+import { countWords, isVerb, type Token } from '../text/parseSentences';
+import { isDangling } from './references';
 
 const MIN_WORD_COUNT = 7;
 const MAX_WORD_COUNT = 58;
@@ -13,56 +13,18 @@ const DEPENDENT_PATTERNS = [
   /^(?:So|Or|Then|Thus|Hence|Instead|Rather|Otherwise|Similarly|Likewise|Such|Another|Others?|Both|Neither|Either|Each|Here|Now|Later|Afterwards?|Even|Not|Nor|Plus|Also|Still|Meanwhile|Meantime|However|Because|Which|What|Why|How|If|Asked|Again|Like|Unlike)\b/,
   /^(?:When asked|Of course|As a result|In (?:response|turn|contrast|return|other|short|all|doing so)|By (?:then|contrast|comparison)|On the other|At one point|For (?:now|\w+ part))\b/,
   /^(?:The (?:latter|former,|rest|same|other|two|three|pair)|(?:Some|Many|Most|One|None|All|Several) (?:of th[eo][ms]e?|are|were|have|had|said|say))\b/,
-  /^(?:\S+ ){0,3}(?:later|earlier|after|afterwards?),/i,
+  /^(?:\S+ ){0,3}(?:later|earlier|after|afterwards?),|^(?:\S+ ){0,2}(?:hours|days|weeks|months|years) (?:earlier|later)\b/i,
   /\b(?:since then|the above|such (?!as\b)|at the time(?! of)|(?:do|did|done|doing) so|a (?:short )?while ago|the other [$£€\d]|as well\.|, too\.|either\.)/i,
-  /^(?:A|The) (?:second|third|fourth|fifth|reminder)\b(?![ -]of)/,
+  /^(?:A|The) (?:second|third|fourth|fifth|reminder|look at)\b(?![ -]of)/,
   // A number that has lost its noun: "none of the four has", "18 percent had been restored"
   /\bthe (?:two|three|four|five|six) (?:ha[sd]|have|were|are)\b|(?:^|, )(?:[Oo]nly |[Aa]bout )?[\d.]+(?:%| per ?cent)? (?:ha[sd]|have|w(?:as|ere)|said)\b/,
 ];
 /** A caption describes a scene in the present tense, or gives its full date. */
-const CAPTION_PATTERN = / (?:as|during|near|outside) |\b\d{1,2}, 20\d\d\b/;
+const CAPTION_PATTERN =
+  / (?:as|during|near|outside) | (?:float|lie|stand|sit|walk|gather|wait|pose|march|cheer|drive|ride)s? (?:on|in|at|by|along|past|through) |\b\d{1,2}, 20\d\d\b/;
 const NEWS_TENSE_PATTERN =
   /^(?:has|have|had|was|were|did|will|would|could|can|says?|remains?|faces?|comes?|plans?|expects?|wants?|shows?)$/;
 const PERSONAL_PATTERN = /^(?:I|me|[Mm]y|[Ww]e|us|[Oo]ur|[Yy]our?|Let|[Pp]lease)$/;
-const SINGULAR_PRONOUN_PATTERN = /^(?:he|she|him|his|her)$/;
-const PRONOUN_PATTERN = /^(?:he|she|him|his|her|it|its|they|them|their)$/;
-const POSSESSIVE_PATTERN = /^(?:his|her|its|their)$/;
-const TIME_NOUN_PATTERN = /^(?:week|weekend|month|year|morning|afternoon|evening|spring|summer|autumn|fall|winter)$/;
-
-function hasAntecedent(pronoun: string, earlierTokens: Token[], { article }: ArticleSentence): boolean {
-  // After a comma a pronoun starts a new clause, as in "Ten were hurt, he said."
-  if (earlierTokens.at(-1)?.text === ',' && !POSSESSIVE_PATTERN.test(pronoun)) return false;
-  if (!earlierTokens.some(isVerb) && !POSSESSIVE_PATTERN.test(pronoun)) return false;
-  const isPerson = ({ text }: Token) => isSurname(article, text);
-  if (SINGULAR_PRONOUN_PATTERN.test(pronoun) && !earlierTokens.some(isPerson)) return false;
-  if (
-    pronoun === 'its' &&
-    earlierTokens.some(isPerson) &&
-    !earlierTokens.some(({ partOfSpeech }) => partOfSpeech === 'NOUN')
-  )
-    return false;
-  const isCommonNoun = ({ partOfSpeech, term }: Token) => partOfSpeech === 'NOUN' && term !== null;
-  if (pronoun === 'it' && earlierTokens.at(-2)?.text === 'to' && !earlierTokens.some(isCommonNoun)) return false;
-  // An object pronoun cannot stand for the subject, so it needs a second noun phrase.
-  const nounPhraseCount = earlierTokens.filter(
-    (token, index) => isNoun(token) && !earlierTokens.slice(index + 1, index + 2).some(isNoun),
-  ).length;
-  const isObject =
-    pronoun === 'him' || pronoun === 'them' || (pronoun === 'it' && earlierTokens.at(-1)?.text.endsWith('ing'));
-  return nounPhraseCount >= (isObject ? 2 : 1);
-}
-
-/** True when the token at `index` points to something outside the sentence. */
-function isDangling(tokens: Token[], index: number, sentence: ArticleSentence): boolean {
-  const word = tokens[index]?.text.toLowerCase() ?? '';
-  const nextWord = tokens[index + 1]?.lemma ?? '';
-  if (word === 'there') return tokens[index - 1]?.partOfSpeech === 'NOUN' && !/^(?:be|have|will|would)$/.test(nextWord);
-  if (PRONOUN_PATTERN.test(word)) return !hasAntecedent(word, tokens.slice(0, index), sentence);
-  if (word === 'this') return !TIME_NOUN_PATTERN.test(nextWord);
-  if (word === 'those') return !/^(?:who|with|in|of)$/.test(nextWord);
-  if (word === 'that') return index === 0 || tokens[index - 1]?.partOfSpeech === 'ADP';
-  return word === 'these' || word === 'here';
-}
 
 function hasBalancedMarks({ text, start, paragraph }: ArticleSentence): boolean {
   const end = start + text.length;
@@ -84,6 +46,17 @@ function isCaption(text: string, tokens: Token[]): boolean {
   return CAPTION_PATTERN.test(text) && !isProgressive && !tokens.some(isNewsTense);
 }
 
+/** False for a command, and for a list item whose only verbs are participles. */
+function hasMainVerb(tokens: Token[]): boolean {
+  const [first] = tokens;
+  if (first && isVerb(first) && first.text.toLowerCase() === first.lemma) return false;
+  return tokens.some((token, index) => {
+    const isModifier =
+      /^(?:CCONJ|DET|ADP)$/.test(tokens[index - 1]?.partOfSpeech ?? '') && token.partOfSpeech === 'VERB';
+    return isVerb(token) && !isModifier && !token.text.endsWith('ing');
+  });
+}
+
 /** True for a statement in the outlet's own voice that needs no earlier sentence for its pronouns and connectives. */
 export function isStandalone(sentence: ArticleSentence): boolean {
   const text = sentence.text.replace(CONNECTIVE_PATTERN, '').replace(/^./, (letter) => letter.toUpperCase());
@@ -96,8 +69,8 @@ export function isStandalone(sentence: ArticleSentence): boolean {
   const tokens = getNarrationTokens(sentence).filter(({ start }) => start >= connectiveLength);
   return (
     tokens.length >= MIN_NARRATION_SHARE * sentence.tokens.length &&
-    tokens.some(isVerb) &&
+    hasMainVerb(tokens) &&
     !isCaption(text, tokens) &&
-    !tokens.some((token, index) => PERSONAL_PATTERN.test(token.text) || isDangling(tokens, index, sentence))
+    !tokens.some((token, index) => PERSONAL_PATTERN.test(token.text) || isDangling(tokens, index, sentence.article))
   );
 }

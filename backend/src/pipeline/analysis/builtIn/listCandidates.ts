@@ -1,10 +1,11 @@
-import { isClearMatch, matchWording } from '../coverage/matchWording';
+import { isClearMatch, matchWording, type WordingMatch } from '../coverage/matchWording';
 import { labelFraming } from '../framing/labelFraming';
 import { findQuantities } from '../text/findQuantities';
-import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
+import { type ArticleSentence, getNarrationTokens, type ParsedArticle } from '../text/parseArticle';
 import { computeTermShare } from '../text/parseSentences';
 import { findMeasurements } from './findMeasurements';
 import { isStandalone } from './isStandalone';
+import { SPEECH_VERB } from './people';
 
 const MAX_PROSE_INDEX = 30;
 const HALF_PROMINENCE_INDEX = 6;
@@ -21,6 +22,7 @@ const STALENESS_DISCOUNT = 0.15;
 /** Loaded wording that other reports do not bear out is one outlet's view. */
 const MIN_LOADED_SUPPORT = 0.25;
 const LOADED_WORDING_FACTOR = 0.5;
+const ATTRIBUTION_PATTERN = new RegExp(`\\b(?:${SPEECH_VERB}|[Aa]ccording to)\\b`);
 /** Notes on the reporting itself. */
 const PROCESS_PATTERN = /\b(?:for comment|to comment|not comment|anonymity|first reported)\b/;
 
@@ -52,11 +54,22 @@ function listQuantityKeys(sentence: ArticleSentence): string[] {
   return [...amountKeys, ...findMeasurements(sentence).map(({ key }) => key)];
 }
 
-function createCandidate(sentence: ArticleSentence, articles: ParsedArticle[]): Candidate {
+/** True when another report shows that `sentence`, which names no speaker, is somebody's statement. */
+function isUnmarkedQuotation(sentence: ArticleSentence, matches: WordingMatch[]): boolean {
+  const isQuotedBy = ({ sentence: other, share }: WordingMatch) => {
+    if (share < FULL_SUPPORT_SHARE) return false;
+    const narrationTerms = new Set(getNarrationTokens(other).map(({ term }) => term ?? ''));
+    return computeTermShare(sentence, narrationTerms) < computeTermShare(sentence, other.terms) / 3;
+  };
+  return matches.some(isQuotedBy) && !ATTRIBUTION_PATTERN.test(sentence.text);
+}
+
+function createCandidate(sentence: ArticleSentence, articles: ParsedArticle[]): Candidate | null {
   const matches = articles
     .filter(({ source }) => source.outletId !== sentence.article.source.outletId)
     .map((article) => matchWording(sentence, article))
     .filter((match) => match !== null);
+  if (isUnmarkedQuotation(sentence, matches)) return null;
   const supports = matches.map((match) => {
     const strength = Math.min(1, Math.max(0, match.share - CHANCE_SHARE) / (FULL_SUPPORT_SHARE - CHANCE_SHARE));
     return (strength * (1 + 2 * getProminence(match.sentence))) / 3;
@@ -77,6 +90,7 @@ export function listCandidates(articles: ParsedArticle[]): Candidate[] {
     .flatMap(({ prose }) => prose.slice(0, MAX_PROSE_INDEX))
     .filter((sentence) => !PROCESS_PATTERN.test(sentence.text) && isStandalone(sentence))
     .map((sentence) => createCandidate(sentence, articles))
+    .filter((candidate) => candidate !== null)
     .sort((first, second) => second.importance - first.importance);
 }
 

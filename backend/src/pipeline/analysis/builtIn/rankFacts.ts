@@ -1,5 +1,5 @@
 import { findQuantities } from '../text/findQuantities';
-import type { ParsedArticle } from '../text/parseArticle';
+import { hasQuotation, type ParsedArticle } from '../text/parseArticle';
 import { countWords, parseClaim, type Sentence } from '../text/parseSentences';
 import { type Candidate, getProminence } from './listCandidates';
 import { countUnknownReferences } from './references';
@@ -10,9 +10,9 @@ const OPENING_SENTENCE_COUNT = 6;
 const MIN_SCORE = 0.2;
 const FACTORS = { confirmed: 2, amount: 1.4, consequence: 1.7, quotation: 0.7, unknownReference: 0.6 };
 
-/** A guess or a demand is not a fact that another outlet should have carried. */
+/** A guess, a demand or a link between other sentences is not a fact that another outlet should have carried. */
 const NON_FACT_PATTERN =
-  /\b(?:could|might|may|perhaps|likely|unlikely|seem(?:s|ed)?|appear(?:s|ed)? to|unclear|not (?:yet |immediately )?(?:clear|known)|remains to be|should|must|similar|then)\b/;
+  /\b(?:could|might|may|perhaps|likely|unlikely|seem(?:s|ed)?|appear(?:s|ed)? to|unclear|not (?:yet |immediately )?(?:clear|known)|remains to be|should|must|similar|then)\b|^The \w+ (?:came|comes|follow(?:s|ed)|took place)\b/;
 /** Harm, blame, money and official acts change how a reader judges a story. Synonyms count too. */
 const CONSEQUENCE_TERMS = parseClaim(
   `the deaths, the injuries, the hospital, the damage, the failure, the warning, the error, the violation, the penalty, he was fined,
@@ -58,7 +58,7 @@ function scoreFact(
     (isConfirmed ? FACTORS.confirmed : 1) *
     (hasAmount ? FACTORS.amount : 1) *
     (hasConsequence ? FACTORS.consequence : 1) *
-    (/["“]/.test(sentence.text) ? FACTORS.quotation : 1) *
+    (hasQuotation(sentence) ? FACTORS.quotation : 1) *
     FACTORS.unknownReference ** countUnknownReferences(sentence, knownTerms) *
     Math.sqrt(Math.min(1, IDEAL_FACT_WORD_COUNT / wordCount))
   );

@@ -1,19 +1,56 @@
-import type { DraftClaim } from '../analysisDraft';
-import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
-import { isVerb, type Sentence } from '../text/parseSentences';
-import { CONNECTIVE_PATTERN } from './isStandalone';
-import { findNames, findPerson } from './people';
+import type { ParsedArticle } from '../text/parseArticle';
+import { isNoun, isVerb, type Sentence, type Token } from '../text/parseSentences';
+import { isSurname } from './people';
 
+const SINGULAR_PRONOUN_PATTERN = /^(?:he|she|him|his|her)$/;
+const PRONOUN_PATTERN = /^(?:he|she|him|his|her|it|its|they|them|their)$/;
+const POSSESSIVE_PATTERN = /^(?:his|her|its|their)$/;
+const TIME_NOUN_PATTERN = /^(?:week|weekend|month|year|morning|afternoon|evening|spring|summer|autumn|fall|winter)$/;
 /** "The move" and its like stand for the previous sentence, whatever was said earlier. */
 const SUMMARIZING_NOUN_PATTERN =
   /^(?:move|step|news|comment|remark|statement|announcement|development|revelation|incident|episode|issue|matter|situation|idea|figure|number|change|action|effort|claim|response|result|rise|increase|fall|drop|decline|exchange|report|source|person|official|spokes\w+|group|pair|latter)$/;
+const COMPARISON_PATTERN =
+  /\b(?:Yesterday|similar|then(?!-)|later(?! this)|eventually|again|instead(?! of)|the same(?!-))\b/;
+const UNKNOWN_SUBJECT_COST = 2;
+const SUMMARIZING_SUBJECT_COST = 4;
 
-const TICKER_PATTERN = / \((?:NYSE|NASDAQ|Nasdaq|LON|OTC\w*): ?[\w.]+\)| \([A-Z]{1,5}\.[A-Z]{1,2}\)/g;
-const COMPARISON_PATTERN = /\b(?:similar|then(?!-)|later(?! this)|eventually|again|instead(?! of)|the same(?!-))\b/;
+const isCommonNoun = ({ partOfSpeech, term }: Token) => partOfSpeech === 'NOUN' && term !== null;
+
+function hasAntecedent(pronoun: string, earlierTokens: Token[], article: ParsedArticle): boolean {
+  const previousWord = earlierTokens.at(-1)?.text ?? '';
+  // A pronoun that starts a clause, as in "Ten were hurt, he said", points to an earlier sentence.
+  const startsClause =
+    previousWord === ',' || (previousWord === 'say' && pronoun === 'it') || !earlierTokens.some(isVerb);
+  if (startsClause && !POSSESSIVE_PATTERN.test(pronoun)) return false;
+
+  const namesPerson = earlierTokens.some(({ text }) => isSurname(article, text));
+  if (SINGULAR_PRONOUN_PATTERN.test(pronoun) && !namesPerson) return false;
+  const needsThing = (pronoun === 'its' && namesPerson) || (pronoun === 'it' && earlierTokens.at(-2)?.text === 'to');
+  if (needsThing && !earlierTokens.some(isCommonNoun)) return false;
+
+  // An object pronoun cannot stand for the subject, so it needs a second noun phrase.
+  const isObject = pronoun === 'him' || pronoun === 'them' || (pronoun === 'it' && previousWord.endsWith('ing'));
+  const nounPhraseEnds = earlierTokens
+    .map(isNoun)
+    .filter((isInPhrase, index, flags) => isInPhrase && !flags[index + 1]);
+  return nounPhraseEnds.length >= (isObject ? 2 : 1);
+}
+
+/** True when the token at `index` points to something outside the sentence. */
+export function isDangling(tokens: Token[], index: number, article: ParsedArticle): boolean {
+  const word = tokens[index]?.text.toLowerCase() ?? '';
+  const nextWord = tokens[index + 1]?.lemma ?? '';
+  if (word === 'there') return tokens[index - 1]?.partOfSpeech === 'NOUN' && !/^(?:be|have|will|would)$/.test(nextWord);
+  if (PRONOUN_PATTERN.test(word)) return !hasAntecedent(word, tokens.slice(0, index), article);
+  if (word === 'this') return !TIME_NOUN_PATTERN.test(nextWord);
+  if (word === 'those') return !/^(?:who|with|in|of)$/.test(nextWord);
+  if (word === 'that') return index === 0 || tokens[index - 1]?.partOfSpeech === 'ADP';
+  return word === 'these' || word === 'here';
+}
 
 /**
  * Counts the phrases such as "the letter" whose noun is not in `knownTerms`. A phrase that goes on to say which one it
- * means, as "the head of the union" does, needs no earlier mention.
+ * means, as "the head of the union" does, needs no earlier mention. A subject counts more than once.
  */
 export function countUnknownReferences({ text, tokens }: Sentence, knownTerms: ReadonlySet<string>): number {
   const verbIndex = tokens.findIndex(isVerb);
@@ -28,61 +65,8 @@ export function countUnknownReferences({ text, tokens }: Sentence, knownTerms: R
       phrase.length > 1 || /^(?:of|that|who|to|for|between|by|from)$/.test(followingTokens[length]?.lemma ?? '');
     if (noun?.partOfSpeech !== 'NOUN' || isSpecified) return;
     const isSubject = index < verbIndex;
-    if (isSubject && SUMMARIZING_NOUN_PATTERN.test(noun.lemma)) count += 4;
-    else if (noun.term && !knownTerms.has(noun.term)) count += isSubject ? 2 : 1;
+    if (isSubject && SUMMARIZING_NOUN_PATTERN.test(noun.lemma)) count += SUMMARIZING_SUBJECT_COST;
+    else if (noun.term && !knownTerms.has(noun.term)) count += isSubject ? UNKNOWN_SUBJECT_COST : 1;
   });
   return count;
-}
-
-/** Cuts the links to the sentence's own article, and names in full each person whom `precedingText` has not. */
-export function toDraftClaim(sentence: ArticleSentence, precedingText: string): DraftClaim {
-  let text = sentence.text
-    .replace(CONNECTIVE_PATTERN, '')
-    .replace(TICKER_PATTERN, '')
-    .replace(/^([^“"‘]*?)(?<!but|and) (?:also|further(?= \w+ed\b))\b/, '$1')
-    .replace(/^([^“"‘]*?), (?:however|meanwhile|though)(?:,|(?=[:.]))/, '$1')
-    .replace(/^([^“"‘]*?) added(?= that |\.$)/, '$1 said')
-    .replace(/^([^“"‘,]*? said), (?=\p{L})/u, '$1 ');
-  const mentions = findNames(text);
-  for (const mention of mentions.toReversed()) {
-    const isFirstMention = mentions.find(({ surname }) => surname === mention.surname) === mention;
-    if (!mention.isSurnameOnly || !isFirstMention || precedingText.includes(mention.surname)) continue;
-    const textBefore = text.slice(0, mention.start);
-    const person = findPerson(sentence.article, mention.surname);
-    if (!person || /["“‘]|\b(?:the|an?) $/i.test(textBefore)) continue;
-    const textAfter = text.slice(mention.start + mention.text.length);
-    const isSubject = /(?:^|, )$/.test(textBefore) && textAfter.startsWith(' ');
-    const introduction = person.role ? `${person.name}, ${person.role},` : person.titledName;
-    text = textBefore + (isSubject ? introduction : person.name) + textAfter;
-  }
-  return {
-    text: text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase()).replace(/ ([,.])(?= |$)/g, '$1'),
-    passages: [{ articleId: sentence.article.source.id, text: sentence.text }],
-  };
-}
-
-/** Cuts a name that opens `text` to the surname, when `precedingText` has already given it in full. */
-function shortenOpeningName(text: string, precedingText: string, article: ParsedArticle): string {
-  const [mention] = findNames(text);
-  const person = mention?.start === 0 ? findPerson(article, mention.surname) : null;
-  if (!mention || !person || !precedingText.includes(person.name) || !mention.text.endsWith(person.name)) return text;
-  // The last word is not the family name in every language, so the article must use it that way too.
-  if (
-    !article.prose.some((other) =>
-      findNames(other.text).some((name) => name.isSurnameOnly && name.surname === mention.surname),
-    )
-  )
-    return text;
-  return mention.surname + text.slice(mention.text.length);
-}
-
-/** Like `toDraftClaim`, for sentences that are read one after the other. */
-export function toDraftClaims(selection: { sentence: ArticleSentence }[]): DraftClaim[] {
-  let precedingText = '';
-  return selection.map(({ sentence }) => {
-    const claim = toDraftClaim(sentence, precedingText);
-    const text = shortenOpeningName(claim.text, precedingText, sentence.article);
-    precedingText += ` ${text}`;
-    return { ...claim, text };
-  });
 }

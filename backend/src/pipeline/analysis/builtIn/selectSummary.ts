@@ -1,11 +1,11 @@
 import { MAX_SUMMARY_WORD_COUNT, splitSearchWords } from '@elsesaid/domain';
 import { labelFraming } from '../framing/labelFraming';
 import { memoize } from '../text/memoize';
-import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
+import { type ArticleSentence, hasQuotation, type ParsedArticle } from '../text/parseArticle';
 import { computeTermShare, countWords, type Sentence } from '../text/parseSentences';
 import type { Candidate } from './listCandidates';
-import { toDraftClaims } from './references';
 import { collectTerms, selectNext } from './selection';
+import { toDraftClaims } from './toDraftClaims';
 
 const MAX_SENTENCE_COUNT = 3;
 const OPENING_SENTENCE_COUNT = 12;
@@ -20,6 +20,7 @@ const TARGET_WORD_COUNT = 45;
 
 const getHeadlineFraming = memoize(({ source }: ParsedArticle) => labelFraming(source.title).framing);
 
+const countSentenceWords = memoize(({ text }: Sentence) => countWords(text));
 const getWordPairs = memoize(({ text }: Sentence) => {
   const words = splitSearchWords(text);
   return [...new Set(words.slice(1).map((word, index) => `${words[index]} ${word}`))];
@@ -59,13 +60,13 @@ export function selectSummary(candidates: Candidate[], articles: ParsedArticle[]
   const weightByPair = weighWordPairs(articles);
   const weighSentence = ({ sentence }: Candidate) =>
     getWordPairs(sentence).reduce((sum, pair) => sum + (weightByPair.get(pair) ?? 0) ** 2, 0) *
-    (/["“]/.test(sentence.text) ? QUOTATION_FACTOR : 1);
+    (hasQuotation(sentence) ? QUOTATION_FACTOR : 1);
   const scoreLead = (candidate: Candidate) =>
-    (weighSentence(candidate) / countWords(candidate.sentence.text) ** LEAD_LENGTH_EXPONENT) *
+    (weighSentence(candidate) / countSentenceWords(candidate.sentence) ** LEAD_LENGTH_EXPONENT) *
     Math.sqrt(candidate.importance) *
     getLeadFactor(candidate.sentence);
   const scoreAddition = (candidate: Candidate) =>
-    (weighSentence(candidate) / countWords(candidate.sentence.text)) * candidate.importance;
+    (weighSentence(candidate) / countSentenceWords(candidate.sentence)) * candidate.importance;
 
   const summary: Candidate[] = [];
   let next = selectNext(candidates, summary, scoreLead, 0);
@@ -80,7 +81,8 @@ export function selectSummary(candidates: Candidate[], articles: ParsedArticle[]
     const toldTerms = collectTerms(summary);
     const additions = candidates.filter(
       ({ sentence }) =>
-        countWords(sentence.text) <= remainingWordCount && computeTermShare(sentence, toldTerms) <= MAX_TOLD_TERM_SHARE,
+        countSentenceWords(sentence) <= remainingWordCount &&
+        computeTermShare(sentence, toldTerms) <= MAX_TOLD_TERM_SHARE,
     );
     const isLongEnough = summary.length > 1 && MAX_SUMMARY_WORD_COUNT - remainingWordCount >= TARGET_WORD_COUNT;
     next = isLongEnough ? undefined : selectNext(additions, summary, scoreAddition, 0);

@@ -1,5 +1,5 @@
 /** Caches the result of `compute` for as long as its argument is reachable. */
-export function memoize<Key extends object, Value extends object | string>(
+export function memoize<Key extends object, Value extends object | string | number>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
   const valueByKey = new WeakMap<Key, Value>();

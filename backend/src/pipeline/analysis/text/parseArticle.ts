@@ -105,3 +105,7 @@ export function parseArticle(source: SourceArticle): ParsedArticle {
   article.isOpinion = isOpinion(source, article.prose.flatMap(getNarrationTokens));
   return article;
 }
+
+export function hasQuotation({ text, start, paragraph }: ArticleSentence): boolean {
+  return paragraph.quotations.some((range) => range.start >= start && range.start < start + text.length);
+}

@@ -10,7 +10,7 @@ const ABBREVIATION_PATTERN =
   /(?:(?:^|[ -])[A-Z]|\b(?:Mrs?|Ms|Dr|Prof|Sens?|Reps?|Govs?|Gen|Lt|Col|Maj|Sgt|Capt|Adm|Rev|St|Mt|No|vs?|Jan|Feb|Aug|Sept?|Oct|Nov|Dec))\. $/;
 const MAX_ABBREVIATION_LENGTH = 8;
 /** The tokenizer takes quadratic time on a long run without a space. */
-const OVERLONG_WORD_PATTERN = /\S{100,}/g;
+const OVERLONG_WORD_PATTERN = /(?<!\S)\S{100,}/g;
 /** The tokenizer remembers new words, so whether it splits off a possessive would depend on what it has read before. */
 const POSSESSIVE_START_PATTERN = /(?<=[\p{L}\d.])(?=['’]s\b)/gu;
 

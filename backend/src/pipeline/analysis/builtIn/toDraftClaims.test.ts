@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createSourceArticle } from '../../../../test/sourceArticles';
 import { parseArticle } from '../text/parseArticle';
-import { toDraftClaims } from './references';
+import { toDraftClaims } from './toDraftClaims';
 
 const INTRODUCTION = 'Nora Quill, a marine engineer, said that the hull was sound.';
 
