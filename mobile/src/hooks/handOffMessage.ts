@@ -3,6 +3,8 @@ import { getServices } from '../platform/services';
 import { startHandoff } from '../store/activityStore';
 import { showToast } from '../store/toastStore';
 
+const APP_SWITCH_MS = 600;
+
 type MailAppResult = 'opened' | 'noMailApp' | 'tooLong';
 
 function handOff(
@@ -13,15 +15,21 @@ function handOff(
   return startHandoff({ campaignId: id, campaignTitle: title, method, message }, openApp);
 }
 
+/** Resolves after the other app has covered this one, so that a double tap on Send cannot land on Yes or No. */
+async function switchToApp(url: string): Promise<void> {
+  await getServices().device.openUrl(url);
+  await new Promise((resolve) => setTimeout(resolve, APP_SWITCH_MS));
+}
+
 export async function openMailApp(campaign: Campaign, message: Message): Promise<MailAppResult> {
   const url = buildMailtoUrl(campaign.recipient ?? '', message);
   if (url === null) return 'tooLong';
-  return (await handOff(campaign, message, () => getServices().device.openUrl(url))) ? 'opened' : 'noMailApp';
+  return (await handOff(campaign, message, () => switchToApp(url))) ? 'opened' : 'noMailApp';
 }
 
 /** `message` is null when the user prepared no text. */
 export async function openOfficialForm(campaign: Campaign, message: Message | null): Promise<void> {
-  const isOpened = await handOff(campaign, message, () => getServices().device.openUrl(campaign.formUrl ?? ''));
+  const isOpened = await handOff(campaign, message, () => switchToApp(campaign.formUrl ?? ''));
   if (!isOpened) showToast({ message: 'Couldn’t open the form' });
 }
 

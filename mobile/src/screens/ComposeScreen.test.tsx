@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { SendConfirmationSheet } from '../components/campaigns/SendConfirmationSheet';
 import { getActivitiesQuery, getCampaignQuery } from '../hooks/campaignQueries';
 import { navigationRef } from '../navigation/navigationRef';
+import { setServices } from '../platform/services';
 import { saveDraft, useActivityStore } from '../store/activityStore';
 import { resetUserStores } from '../store/createUserStore';
 import { queryClient } from '../store/queryClient';
@@ -54,6 +55,14 @@ it('records a discarded draft as abandoned', async () => {
   await renderDraft();
   await pressButton('Discard draft');
   expect(useActivityStore.getState().answers.figure.input).toMatchObject({ state: 'abandoned', message: null });
+});
+
+it('does not ask "Did you send it?" while the mail app is still opening', async () => {
+  setServices({ device: { openUrl: async () => undefined } });
+  await renderDraft();
+  await pressButton('Send');
+  expect(screen.queryByText('Did you send it?')).toBeNull();
+  expect(await screen.findByText('Did you send it?')).toBeTruthy();
 });
 
 it('restores a discarded draft on Undo', async () => {
