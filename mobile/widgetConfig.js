@@ -39,7 +39,11 @@ function withIosWidgetFonts(config) {
   ]);
 }
 
-/** The parts of the Expo config that add the home-screen widgets to the app `appId`. */
+/**
+ * The parts of the Expo config that add the home-screen widgets to the app `appId`.
+ * @param {string} appId
+ * @returns {{ plugins: NonNullable<import('expo/config').ExpoConfig['plugins']>, iosEntitlements: object }}
+ */
 exports.createWidgetConfig = (appId) => ({
   plugins: [['react-native-android-widget', androidWidgets], '@bacons/apple-targets', withIosWidgetFonts],
   iosEntitlements: { 'com.apple.security.application-groups': [`group.${appId}`] },
