@@ -47,7 +47,7 @@ function createConsoleApp(getServices: GetServices) {
 }
 
 export function createConsoleFunctions(getServices: GetServices) {
-  // Story edits load the cluster index, which the default 60 seconds may not cover when it must be rebuilt.
-  const options = { maxInstances: MAX_INSTANCE_COUNT, timeoutSeconds: 300 };
+  // A story edit rebuilds a missing cluster index, which needs the memory of a clustering run and over 60 seconds.
+  const options = { maxInstances: MAX_INSTANCE_COUNT, memory: '1GiB', timeoutSeconds: 300 } as const;
   return { console: defineHttpFunction(createConsoleApp(getServices), options) };
 }

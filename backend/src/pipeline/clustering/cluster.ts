@@ -13,6 +13,9 @@ const MAX_ARTICLE_STEM_WEIGHT = 13;
 const MAX_DESCRIPTION_STEM_COUNT = 30;
 const MAX_STEM_COUNT = 160;
 
+/** Keeps a story's record within one Firestore document, even when a feed repeats one title without end. */
+export const MAX_STORY_ARTICLE_COUNT = 2000;
+
 export type ClusterArticle = Pick<Article, 'id' | 'title' | 'description' | 'url' | 'publishedAt'>;
 
 /** What matching needs to know about one story. Its size is bounded, however large the story grows. */

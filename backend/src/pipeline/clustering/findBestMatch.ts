@@ -1,12 +1,21 @@
 import { STORY_SPAN_MS } from '@elsesaid/domain';
-import { type Cluster, computeJointSpanMs } from './cluster';
+import { type Cluster, computeJointSpanMs, MAX_STORY_ARTICLE_COUNT } from './cluster';
 import { computeRequiredSimilarity } from './computeRequiredSimilarity';
 import type { IndexedCluster, InvertedIndex } from './invertedIndex';
 
 const CANDIDATE_COUNT = 6;
 
+/** An edited story absorbs no larger one, which would then be hidden or retitled without an editor's decision. */
+const canAbsorb = (cluster: Cluster, other: Cluster) =>
+  !cluster.isEdited || (!other.isEdited && other.articleCount <= cluster.articleCount);
+
 function canMerge(left: Cluster, right: Cluster): boolean {
-  return computeJointSpanMs(left, right) <= STORY_SPAN_MS && !(left.isEdited && right.isEdited);
+  return (
+    computeJointSpanMs(left, right) <= STORY_SPAN_MS &&
+    left.articleCount + right.articleCount <= MAX_STORY_ARTICLE_COUNT &&
+    canAbsorb(left, right) &&
+    canAbsorb(right, left)
+  );
 }
 
 /** Returns the cluster whose similarity to `query` exceeds the required similarity by the largest factor, if any does. */

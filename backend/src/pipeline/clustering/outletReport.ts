@@ -1,7 +1,8 @@
 import type { Article } from '@elsesaid/domain';
 
-// The limits keep a story with MAX_REPORT_COUNT outlets within one Firestore document.
 const MAX_REPORT_COUNT = 250;
+/** Leaves room for the article ids and search terms in a story's record, which Firestore limits to 1 MiB. */
+const MAX_TOTAL_REPORT_BYTES = 880_000;
 const MAX_DESCRIPTION_LENGTH = 240;
 const MAX_RECENT_TITLE_COUNT = 2;
 
@@ -34,11 +35,15 @@ export function compareByPublication(left: OutletReport, right: OutletReport): n
   return left.publishedAt - right.publishedAt || (left.id < right.id ? -1 : 1);
 }
 
-/** Returns each outlet's earliest report, earliest first. */
+/** Returns each outlet's earliest report, earliest first, as far as the count and size limits allow. */
 export function selectEarliestReports(reports: OutletReport[]): OutletReport[] {
   const reportsByOutletId = new Map<string, OutletReport>();
+  let byteCount = 0;
   for (const report of reports.toSorted(compareByPublication)) {
-    if (!reportsByOutletId.has(report.outletId)) reportsByOutletId.set(report.outletId, report);
+    if (reportsByOutletId.has(report.outletId)) continue;
+    byteCount += Buffer.byteLength(JSON.stringify(report));
+    if (byteCount > MAX_TOTAL_REPORT_BYTES || reportsByOutletId.size === MAX_REPORT_COUNT) break;
+    reportsByOutletId.set(report.outletId, report);
   }
-  return [...reportsByOutletId.values()].slice(0, MAX_REPORT_COUNT);
+  return [...reportsByOutletId.values()];
 }

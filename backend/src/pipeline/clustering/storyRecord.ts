@@ -67,8 +67,9 @@ export function mergeStoryRecords(
 
 /** Takes over the current title of `article`, if it represents its outlet. */
 export function refreshReport(record: StoryRecord, article: Article): StoryRecord {
+  if (!record.reports.some(({ id }) => id === article.id)) return record;
   const reports = record.reports.map((report) => (report.id === article.id ? createOutletReport(article) : report));
-  return { ...record, reports };
+  return { ...record, reports: selectEarliestReports(reports) };
 }
 
 export function getPublicationPeriod({ publicationTimes }: StoryRecord) {

@@ -60,6 +60,14 @@ describe('a new story', () => {
     const articles = createPendingArticles('leak', Array(200).fill(title), { earlierTitles, url, description: title });
     expect(await storeClusteredStory(services, articles)).toMatchObject({ sourceCount: 200 });
   });
+
+  it('lists fewer outlets when their reports would exceed one document', async () => {
+    const title = `${LEAK_TITLES[0]} `.padEnd(400, '—');
+    const earlierTitles = Array(3).fill({ title, replacedAt: TEST_START_TIME });
+    const url = 'https://outlet.example/'.padEnd(MAX_URL_LENGTH, 'x');
+    const articles = createPendingArticles('leak', Array(170).fill(title), { earlierTitles, url, description: title });
+    expect((await storeClusteredStory(createTestServices(), articles)).sourceCount).toBeGreaterThan(100);
+  });
 });
 
 describe('a later run', () => {

@@ -1,28 +1,28 @@
 import type { Article } from '@elsesaid/domain';
-import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { type Firestore, GrpcStatus, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { hasErrorCode } from '../../errors';
 import { Clusterer } from '../../pipeline/clustering/clusterer';
 import type { Merge } from '../../pipeline/clustering/merge';
 import { getArticles } from '../collections';
 import { readTopicMatcher } from '../topics/readTopicMatcher';
 import type { IndexEntry } from './clusterIndex/indexStorage';
 import { readIndexClusters, readIndexHead } from './clusterIndex/readIndex';
+import { rebuildIndex } from './clusterIndex/rebuildIndex';
 import { commitStoryChanges, retryOnConflict, type StoryServices } from './commitStoryChanges';
-import { drainOutbox } from './drainOutbox';
 import { deriveRecordChanges } from './deriveRecordChanges';
+import { drainOutbox } from './drainOutbox';
 
-/** Keeps one commit well under Firestore's 10 MiB. */
-const BATCH_ARTICLE_COUNT = 200;
+const MAX_BATCH_SIZE = 200;
 
-async function readPendingArticles(firestore: Firestore): Promise<QueryDocumentSnapshot<Article, Article>[]> {
-  const query = getArticles(firestore).where('isPending', '==', true).orderBy('publishedAt').limit(BATCH_ARTICLE_COUNT);
+type ArticleSnapshot = QueryDocumentSnapshot<Article, Article>;
+
+async function readPendingArticles(firestore: Firestore, batchSize: number): Promise<ArticleSnapshot[]> {
+  const query = getArticles(firestore).where('isPending', '==', true).orderBy('publishedAt').limit(batchSize);
   return (await query.get()).docs;
 }
 
-async function prepareChanges(
-  firestore: Firestore,
-  clusterer: Clusterer,
-  snapshots: QueryDocumentSnapshot<Article, Article>[],
-) {
+/** Returns null when the index names a story that is no longer stored. */
+async function prepareChanges(firestore: Firestore, clusterer: Clusterer, snapshots: ArticleSnapshot[]) {
   const articles = snapshots.map((snapshot) => snapshot.data());
   const merges: Merge[] = [];
   const indexEntries: IndexEntry[] = [];
@@ -32,7 +32,9 @@ async function prepareChanges(
     const removedIds = placement.merges.map(({ sourceId }) => sourceId).filter((id) => id !== article.id);
     indexEntries.push(...removedIds.map((id): IndexEntry => [id, null]), [placement.cluster.id, placement.cluster]);
   }
-  const { records, storyIdsByArticleId } = await deriveRecordChanges(firestore, articles, merges);
+  const recordChanges = await deriveRecordChanges(firestore, articles, merges);
+  if (!recordChanges) return null;
+  const { records, storyIdsByArticleId } = recordChanges;
 
   const batch = firestore.batch();
   for (const snapshot of snapshots) {
@@ -47,10 +49,10 @@ async function prepareChanges(
   return { batch, indexEntries, storyChanges: records.map((record) => ({ record })) };
 }
 
-async function runClustering(services: StoryServices): Promise<void> {
+async function runClustering(services: StoryServices, batchSize: number): Promise<void> {
   const { firestore } = services;
   const initialHead = await drainOutbox(services, await readIndexHead(services));
-  let snapshots = await readPendingArticles(firestore);
+  let snapshots = await readPendingArticles(firestore, batchSize);
   if (snapshots.length === 0) return;
 
   const index = await readIndexClusters(services, initialHead);
@@ -59,12 +61,26 @@ async function runClustering(services: StoryServices): Promise<void> {
   let { head } = index;
   while (snapshots.length > 0) {
     const changes = await prepareChanges(firestore, clusterer, snapshots);
+    if (!changes) {
+      await rebuildIndex(services, head);
+      return runClustering(services, batchSize);
+    }
     head = await drainOutbox(services, await commitStoryChanges(services, { ...changes, head, matchTopics }));
-    snapshots = await readPendingArticles(firestore);
+    snapshots = await readPendingArticles(firestore, batchSize);
+  }
+}
+
+/** Firestore refuses a commit over 10 MiB as an invalid argument, and would refuse the same batch on every retry. */
+async function runWithBatchReduction(services: StoryServices, batchSize: number): Promise<void> {
+  try {
+    await retryOnConflict(() => runClustering(services, batchSize));
+  } catch (error) {
+    if (!hasErrorCode(error, GrpcStatus.INVALID_ARGUMENT) || batchSize === 1) throw error;
+    await runWithBatchReduction(services, Math.ceil(batchSize / 2));
   }
 }
 
 /** Places every pending article in a story. Safe to repeat, to overlap and to interrupt at any point. */
 export function clusterPendingArticles(services: StoryServices): Promise<void> {
-  return retryOnConflict(() => runClustering(services));
+  return runWithBatchReduction(services, MAX_BATCH_SIZE);
 }

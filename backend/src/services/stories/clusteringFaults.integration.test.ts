@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@elsesaid/domain';
-import { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
+import { DocumentSnapshot, GrpcStatus, WriteBatch } from 'firebase-admin/firestore';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { generateArticles } from '../../../scripts/clustering/generateArticles';
 import { createTestServices, TEST_START_TIME } from '../../../test/createTestServices';
@@ -63,6 +63,20 @@ describe('faults', () => {
     expect(services.enqueuedTasks.map(({ payload }) => payload.storyId)).toEqual(['leak0', 'leak0']);
   });
 
+  it('commits fewer articles at a time when Firestore refuses the size of a commit', async () => {
+    const services = createTestServices();
+    await storeArticles(services, generateArticles(60, TEST_START_TIME - HOUR_MS, HOUR_MS));
+    const { commit } = WriteBatch.prototype;
+    const sizeError = Object.assign(new Error('Transaction too big'), { code: GrpcStatus.INVALID_ARGUMENT });
+    const updates = vi.spyOn(WriteBatch.prototype, 'update');
+    vi.spyOn(WriteBatch.prototype, 'commit').mockImplementation(function () {
+      const updateCount = updates.mock.contexts.filter((batch) => batch === this).length;
+      return updateCount > 50 ? Promise.reject(sizeError) : commit.call(this);
+    });
+    await clusterPendingArticles(services);
+    expect((await listDocuments(services, 'articles')).filter(({ isPending }) => isPending)).toEqual([]);
+  });
+
   it('keeps a title that is edited in mid-run', async () => {
     const services = createTestServices();
     const title = `${LEAK_TITLES[0]} overnight`;
@@ -95,6 +109,13 @@ describe('the stored index', () => {
       ['leak0', 4],
       ['rate0', 2],
     ]);
+  });
+
+  it('is rebuilt when it names an article that was deleted', async () => {
+    const services = createTestServices();
+    await storeClusteredStory(services, leakArticles.slice(0, 1));
+    await services.firestore.doc('articles/leak0').delete();
+    expect(await storeClusteredStory(services, leakArticles.slice(1))).toMatchObject({ id: 'leak1', sourceCount: 3 });
   });
 
   it('starts a new story once the first has expired', async () => {

@@ -12,7 +12,7 @@ import { followMerges } from './followMerges';
 import { readDocuments } from './readDocuments';
 import { getStoryRecords } from './storyRecords';
 
-export interface RecordChanges {
+interface RecordChanges {
   /** The records to store. */
   records: StoryRecord[];
   /** The story of each article that was new or alone in a story. */
@@ -26,12 +26,15 @@ async function readRetitledRecords(firestore: Firestore, articles: Article[]): P
   return records.filter((record) => record !== null);
 }
 
-/** Works out the records that result from `merges` and from the edited titles among `pendingArticles`. */
+/**
+ * Returns the records that result from `merges` and from the edited titles among `pendingArticles`, or null when a merge
+ * names a story that is no longer stored.
+ */
 export async function deriveRecordChanges(
   firestore: Firestore,
   pendingArticles: Article[],
   merges: Merge[],
-): Promise<RecordChanges> {
+): Promise<RecordChanges | null> {
   const newArticles = pendingArticles.filter(({ storyId }) => storyId === null);
   const retitledArticles = pendingArticles.filter(({ storyId }) => storyId !== null);
 
@@ -46,6 +49,7 @@ export async function deriveRecordChanges(
     recordsById.set(record.id, retitledArticles.reduce(refreshReport, record));
   }
   for (const article of singleArticles) recordsById.set(article.id, createStoryRecord(article));
+  if ([...storedStoryIds].some((storyId) => !recordsById.has(storyId))) return null;
   for (const { sourceId, targetId } of merges) {
     const { target, source } = mergeStoryRecords(recordsById.get(targetId)!, recordsById.get(sourceId)!);
     recordsById.set(targetId, target).set(sourceId, source);

@@ -37,6 +37,14 @@ describe('correctStory', () => {
     });
   });
 
+  it('succeeds while the task queue is down, and leaves its tasks to the next run', async () => {
+    const services = await createServicesWithStories();
+    const taskQueue = { enqueue: () => Promise.reject(new Error('outage')) };
+    await correctStory({ ...services, taskQueue }, 'leak0', { category: 'health' });
+    await clusterPendingArticles(services);
+    expect(services.enqueuedTasks[0]).toMatchObject({ name: 'fetchArticleText', payload: { storyId: 'leak0' } });
+  });
+
   it('marks no correction when nothing changes', async () => {
     const services = await createServicesWithStories();
     await correctStory(services, 'leak0', await resolveStory(services, 'leak0'));
@@ -60,6 +68,17 @@ describe('hideStory', () => {
       isListed: false,
     });
     expect(services.enqueuedTasks).toEqual([]);
+  });
+
+  it('leaves a larger story about the same event in the Feed', async () => {
+    const services = createTestServices();
+    const [leakTitle, docksTitle] = ['Ammonia leak empties cold store', 'Firefighters evacuate Aldern docks'];
+    await storeClusteredStory(services, createPendingArticles('small', [leakTitle, leakTitle]));
+    await storeClusteredStory(services, createPendingArticles('large', Array(6).fill(docksTitle)));
+    await hideStory(services, 'small0');
+    const bridgingTitles = Array(4).fill(`${docksTitle} as ${leakTitle}`);
+    await storeClusteredStory(services, createPendingArticles('both', bridgingTitles));
+    expect(await resolveStory(services, 'large0')).toMatchObject({ id: 'large0', isListed: true });
   });
 
   it('withholds the headlines', async () => {

@@ -1,6 +1,6 @@
 import { type Category, STORY_SPAN_MS } from '@elsesaid/domain';
 import { RefusalError } from '../../errors';
-import { computeJointSpanMs } from '../../pipeline/clustering/cluster';
+import { computeJointSpanMs, MAX_STORY_ARTICLE_COUNT } from '../../pipeline/clustering/cluster';
 import { getPublicationPeriod, mergeStoryRecords, summarizeArticles } from '../../pipeline/clustering/storyRecord';
 import { getAnalysisRecords, getStoryStatus } from '../analysis/analysisRecord';
 import { getArticles } from '../collections';
@@ -57,6 +57,9 @@ export function mergeStories(services: StoryServices, sourceId: string, targetId
       throw new RefusalError('failed-precondition', 'Together these stories span more than 48 hours.');
     }
     const { source, target } = mergeStoryRecords(targetRecord, sourceRecord);
+    if (target.articleIds.length > MAX_STORY_ARTICLE_COUNT) {
+      throw new RefusalError('failed-precondition', 'Together these stories have too many articles.');
+    }
     return [
       { record: source, editorFields: {} },
       { record: target, editorFields: {} },

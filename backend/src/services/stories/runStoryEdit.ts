@@ -1,5 +1,6 @@
 import type { Story } from '@elsesaid/domain';
 import type { WriteBatch } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { RefusalError } from '../../errors';
 import { buildCluster } from '../../pipeline/clustering/cluster';
 import type { StoryRecord } from '../../pipeline/clustering/storyRecord';
@@ -41,14 +42,17 @@ export async function runStoryEdit(
   prepareChanges: (batch: WriteBatch) => Promise<StoryChange[]>,
 ): Promise<void> {
   const matchTopics = await readTopicMatcher(services);
-  await retryOnConflict(async () => {
+  const committedHead = await retryOnConflict(async () => {
     const head = await readIndexHead(services);
     const batch = services.firestore.batch();
     const changes = await prepareChanges(batch);
-    if (changes.length === 0) return;
+    if (changes.length === 0) return head;
     const storyChanges = changes.map((change) => ({ ...change, record: { ...change.record, isEdited: true } }));
     const indexEntries = await Promise.all(storyChanges.map(({ record }) => deriveIndexEntry(services, record)));
-    await commitStoryChanges(services, { head, batch, storyChanges, indexEntries, matchTopics });
+    return commitStoryChanges(services, { head, batch, storyChanges, indexEntries, matchTopics });
   });
-  await retryOnConflict(async () => drainOutbox(services, await readIndexHead(services)));
+  // The edit is stored, and the next clustering run drains whatever remains in the outbox.
+  await drainOutbox(services, committedHead).catch((error: unknown) =>
+    logger.warn('Outbox not emptied after a story edit', error),
+  );
 }
