@@ -11,6 +11,7 @@ import { FlaskConical } from 'lucide-react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { showFormError } from '../../errors/showFormError';
+import { selectEditedFields } from '../../forms/selectEditedFields';
 import { useFeedTrial, useSaveFeed } from '../../hooks/useCatalogue';
 import { Button } from '../ui/Button';
 import { SelectField, TextField } from '../ui/Fields';
@@ -33,6 +34,7 @@ export function FeedDialog({ outlet, feed, onClose }: FeedDialogProps) {
     defaultValues: { id: null, outletId: outlet.id, url: '', isPaused: false, ...feed, category: feed?.category ?? '' },
   });
   const url = useWatch({ control: form.control, name: 'url' }).trim();
+  const { dirtyFields } = form.formState;
   const saveFeed = useSaveFeed();
   const trial = useFeedTrial();
   const trialResult = trial.variables?.url === url ? trial.data : undefined;
@@ -40,7 +42,8 @@ export function FeedDialog({ outlet, feed, onClose }: FeedDialogProps) {
 
   /** A new address is saved only after a trial fetch of it has worked. */
   async function submitFeed(input: FeedInput) {
-    if (!needsTrial) return saveFeed.mutateAsync(input);
+    const changes = feed ? { id: feed.id, ...selectEditedFields(input, dirtyFields) } : input;
+    if (!needsTrial) return saveFeed.mutateAsync(changes);
     await trial.mutateAsync(input);
     return false;
   }

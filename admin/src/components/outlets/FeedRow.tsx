@@ -18,7 +18,6 @@ const STATUS_PILLS: Record<FeedStatus, PillProps> = {
 
 export function FeedRow({ outlet, feed }: { outlet: Outlet; feed: Feed }) {
   const saveFeed = useSaveFeed();
-  const { health, ...settings } = feed;
   const status = outlet.isPaused ? 'paused' : getFeedStatus(feed);
   return (
     <div className="flex items-center gap-4 px-6 py-2.5">
@@ -30,7 +29,7 @@ export function FeedRow({ outlet, feed }: { outlet: Outlet; feed: Feed }) {
           {feed.url}
         </p>
         <p
-          title={health.lastError?.message}
+          title={feed.health.lastError?.message}
           className={status === 'failing' ? 'text-[13px] text-danger' : 'text-[13px] text-secondary'}
         >
           {describeFeedHealth(feed)}
@@ -42,7 +41,7 @@ export function FeedRow({ outlet, feed }: { outlet: Outlet; feed: Feed }) {
           label={feed.isPaused ? 'Resume feed' : 'Pause feed'}
           icon={feed.isPaused ? Play : Pause}
           isBusy={saveFeed.isPending}
-          onClick={() => saveFeed.mutate({ ...settings, isPaused: !feed.isPaused }, TOAST_ON_ERROR)}
+          onClick={() => saveFeed.mutate({ id: feed.id, isPaused: !feed.isPaused }, TOAST_ON_ERROR)}
         />
         <DialogButton
           variant="quiet"

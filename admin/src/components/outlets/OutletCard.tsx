@@ -18,14 +18,14 @@ export function OutletCard({ outlet, feeds }: { outlet: Outlet; feeds: Feed[] })
         subject={outlet.name}
         isOn={outlet.isFullTextAllowed}
         isBusy={isPending}
-        onChange={(isFullTextAllowed) => mutate({ ...outlet, isFullTextAllowed }, TOAST_ON_ERROR)}
+        onChange={(isFullTextAllowed) => mutate({ id: outlet.id, isFullTextAllowed }, TOAST_ON_ERROR)}
       />
       <Switch
         label="Active"
         subject={outlet.name}
         isOn={!outlet.isPaused}
         isBusy={isPending}
-        onChange={(isActive) => mutate({ ...outlet, isPaused: !isActive }, TOAST_ON_ERROR)}
+        onChange={(isActive) => mutate({ id: outlet.id, isPaused: !isActive }, TOAST_ON_ERROR)}
       />
       <div className="flex gap-2">
         <DialogButton

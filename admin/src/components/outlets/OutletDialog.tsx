@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { createListSchema } from '../../forms/createListSchema';
+import { selectEditedFields } from '../../forms/selectEditedFields';
 import { useSaveOutlet } from '../../hooks/useCatalogue';
 import { CheckboxField, TextAreaField, TextField } from '../ui/Fields';
 import { FormDialog } from '../ui/FormDialog';
@@ -21,13 +22,16 @@ export function OutletDialog({ outlet, onClose }: { outlet: Outlet | null; onClo
     resolver: zodResolver(formSchema),
     defaultValues: outlet ? { ...outlet, domains: outlet.domains.join('\n') } : NEW_OUTLET,
   });
+  const { dirtyFields } = form.formState;
   const saveOutlet = useSaveOutlet();
   return (
     <FormDialog
       title={outlet ? 'Edit outlet' : 'Add outlet'}
       submitLabel="Save"
       form={form}
-      onSubmit={saveOutlet.mutateAsync}
+      onSubmit={(input) =>
+        saveOutlet.mutateAsync(outlet ? { id: outlet.id, ...selectEditedFields(input, dirtyFields) } : input)
+      }
       onClose={onClose}
     >
       <TextField name="name" label="Name" />

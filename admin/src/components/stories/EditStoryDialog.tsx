@@ -1,6 +1,7 @@
 import { CATEGORY_LABELS, type Story, type StoryCorrection, storyCorrectionSchema } from '@elsesaid/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { selectEditedFields } from '../../forms/selectEditedFields';
 import { useCorrectStory } from '../../hooks/useStories';
 import { SelectField, TextAreaField } from '../ui/Fields';
 import { FormDialog } from '../ui/FormDialog';
@@ -8,16 +9,11 @@ import { FormDialog } from '../ui/FormDialog';
 export function EditStoryDialog({ story, onClose }: { story: Story; onClose: () => void }) {
   const defaultValues: StoryCorrection = { headline: story.headline, category: story.category };
   const form = useForm({ resolver: zodResolver(storyCorrectionSchema), defaultValues });
-  const { dirtyFields } = form.formState;
+  const { dirtyFields, isDirty } = form.formState;
   const correctStory = useCorrectStory(story.id);
 
-  // An untouched field is not sent, so that it stays automatic and keeps another editor's change.
-  async function saveCorrection({ headline, category }: StoryCorrection) {
-    if (!dirtyFields.headline && !dirtyFields.category) return;
-    await correctStory.mutateAsync({
-      headline: dirtyFields.headline ? headline : undefined,
-      category: dirtyFields.category ? category : undefined,
-    });
+  async function saveCorrection(correction: StoryCorrection) {
+    if (isDirty) await correctStory.mutateAsync(selectEditedFields(correction, dirtyFields));
   }
 
   return (

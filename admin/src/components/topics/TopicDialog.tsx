@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { createListSchema } from '../../forms/createListSchema';
+import { selectEditedFields } from '../../forms/selectEditedFields';
 import { useSaveTopic } from '../../hooks/useCatalogue';
 import { SelectField, TextAreaField, TextField } from '../ui/Fields';
 import { FormDialog } from '../ui/FormDialog';
@@ -15,13 +16,16 @@ export function TopicDialog({ topic, onClose }: { topic: Topic | null; onClose: 
     resolver: zodResolver(formSchema),
     defaultValues: topic ? { ...topic, aliases: topic.aliases.join(', ') } : NEW_TOPIC,
   });
+  const { dirtyFields } = form.formState;
   const saveTopic = useSaveTopic();
   return (
     <FormDialog
       title={topic ? 'Edit topic' : 'Add topic'}
       submitLabel="Save"
       form={form}
-      onSubmit={saveTopic.mutateAsync}
+      onSubmit={(input) =>
+        saveTopic.mutateAsync(topic ? { id: topic.id, ...selectEditedFields(input, dirtyFields) } : input)
+      }
       onClose={onClose}
     >
       <div className="flex gap-4">

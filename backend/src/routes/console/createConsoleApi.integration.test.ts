@@ -110,6 +110,16 @@ describe('stories', () => {
   });
 });
 
+describe('outlets', () => {
+  it('keeps the fields that an update leaves out', async () => {
+    const { sendPost, getJson } = await createConsoleClient();
+    const { id } = await (await sendPost('/outlets', OUTLET)).json();
+    await sendPost('/outlets', { id, isPaused: true });
+    await sendPost('/outlets', { id, isFullTextAllowed: true });
+    expect((await getJson('/outlets')).outlets).toEqual([{ ...OUTLET, id, isPaused: true, isFullTextAllowed: true }]);
+  });
+});
+
 describe('topics', () => {
   it('keeps the id of a renamed topic', async () => {
     const { sendPost, getJson } = await createConsoleClient();
