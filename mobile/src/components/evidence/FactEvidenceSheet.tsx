@@ -1,6 +1,8 @@
 import type { CoverageStatus, MissingFact, OutletCoverage } from '@elsesaid/domain';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { getStoryCampaignsQuery } from '../../hooks/campaignQueries';
 import { useNow } from '../../hooks/useNow';
 import { AskOutletButton } from '../campaigns/AskOutletButton';
 import { Sheet } from '../ui/Sheet';
@@ -68,12 +70,18 @@ interface FactEvidenceSheetProps {
 }
 
 export function FactEvidenceSheet({ storyId, fact, getOutlet, isVisible, onClose }: FactEvidenceSheetProps) {
+  // An empty footer would cut the list off above the screen's edge, as if it ended there.
+  const hasCampaigns = Boolean(useQuery(getStoryCampaignsQuery(storyId)).data?.length);
   return (
     <Sheet
       label="Evidence"
       isVisible={isVisible}
       onClose={onClose}
-      footer={<AskOutletButton storyId={storyId} factId={fact.id} outletIds={fact.omittedBy} onNavigate={onClose} />}
+      footer={
+        hasCampaigns && (
+          <AskOutletButton storyId={storyId} factId={fact.id} outletIds={fact.omittedBy} onNavigate={onClose} />
+        )
+      }
     >
       <SheetHeading overline="Evidence" title={fact.fact} />
       <View>
