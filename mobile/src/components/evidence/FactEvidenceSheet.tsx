@@ -1,8 +1,7 @@
 import type { CoverageStatus, MissingFact, OutletCoverage } from '@elsesaid/domain';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { getStoryCampaignsQuery } from '../../hooks/campaignQueries';
+import { useFactCampaigns } from '../../hooks/useFactCampaigns';
 import { useNow } from '../../hooks/useNow';
 import { AskOutletButton } from '../campaigns/AskOutletButton';
 import { Sheet } from '../ui/Sheet';
@@ -71,7 +70,7 @@ interface FactEvidenceSheetProps {
 
 export function FactEvidenceSheet({ storyId, fact, getOutlet, isVisible, onClose }: FactEvidenceSheetProps) {
   // An empty footer would cut the list off above the screen's edge, as if it ended there.
-  const hasCampaigns = Boolean(useQuery(getStoryCampaignsQuery(storyId)).data?.length);
+  const hasCampaigns = useFactCampaigns(storyId, fact.id, fact.omittedBy).length > 0;
   return (
     <Sheet
       label="Evidence"
