@@ -5,8 +5,7 @@ import { categorySchema, httpUrlSchema, idSchema, timestampSchema } from './comm
 export const readDepthSchema = z.enum(['headline', 'excerpt', 'full']);
 export type ReadDepth = z.infer<typeof readDepthSchema>;
 
-export const earlierTitleSchema = z.object({ title: z.string(), replacedAt: timestampSchema });
-export type EarlierTitle = z.infer<typeof earlierTitleSchema>;
+const earlierTitleSchema = z.object({ title: z.string(), replacedAt: timestampSchema });
 
 /** `articles/{articleId}` */
 export const articleSchema = z.object({

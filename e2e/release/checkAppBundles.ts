@@ -11,5 +11,7 @@ for (const { platform, bundlePath } of await exportApp(['ios', 'android'], '--so
     [],
     `The ${platform} bundle holds dev/`,
   );
+  // Jest runs without NativeWind's styles, so only the bundle can show that they were compiled in.
+  assert.ok(readFileSync(bundlePath).includes('--color-hero-chart'), `The ${platform} bundle lacks its styles`);
   console.log(`${platform}: ${sources.length} modules, none from dev/`);
 }

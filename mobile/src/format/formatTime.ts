@@ -6,7 +6,7 @@ const padTwoDigits = (value: number) => String(value).padStart(2, '0');
 const isSameDay = (first: number, second: number) => new Date(first).toDateString() === new Date(second).toDateString();
 
 /** "09:05" */
-export function formatClockTime(time: number): string {
+function formatClockTime(time: number): string {
   const date = new Date(time);
   return `${padTwoDigits(date.getHours())}:${padTwoDigits(date.getMinutes())}`;
 }

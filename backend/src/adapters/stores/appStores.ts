@@ -13,7 +13,7 @@ const storesEnvironmentSchema = z.object({
   APP_ID: z.string().regex(/^[\w-]+(\.[\w-]+)+$/, 'Expected a reverse domain name'),
   APP_STORE_ISSUER_ID: z.string().min(1),
   APP_STORE_KEY_ID: z.string().min(1),
-  APP_STORE_PRIVATE_KEY: z.string().includes('BEGIN PRIVATE KEY', 'Expected the text of a .p8 file'),
+  APP_STORE_PRIVATE_KEY: z.string().includes('BEGIN PRIVATE KEY', { error: 'Expected the text of a .p8 file' }),
 });
 
 /** Play is called as the functions' own service account, whose credentials are loaded at the first lookup. */
