@@ -8,8 +8,11 @@ import type { Merge } from './merge';
 export const CLUSTER_RETENTION_MS = STORY_SPAN_MS + 12 * HOUR_MS;
 /** A story is compared with the others again each time that it has grown by this factor. */
 const RECHECK_GROWTH_FACTOR = 1.1;
+/** Two stories this similar nearly always cover one event, most often on consecutive days. */
+const MIN_DUPLICATE_SIMILARITY = 0.56;
+const DUPLICATE_CANDIDATE_COUNT = 3;
 
-export interface Placement {
+interface Placement {
   /** In the order in which they apply; empty when the article starts a story. */
   merges: Merge[];
   /** The cluster that holds the article afterwards. */
@@ -57,6 +60,16 @@ export class Clusterer {
     }
     if (!this.isExpired(entry.cluster)) this.index.addEntry(entry);
     return { merges, cluster: entry.cluster };
+  }
+
+  /** Returns the other stories of several articles that cover the event of `cluster`, whatever their times. */
+  findDuplicateIds(cluster: Cluster): string[] {
+    const query = this.index.createEntry(cluster);
+    const computeSimilarity = this.index.createSimilarityFunction(query);
+    return this.index
+      .findCandidates(query, DUPLICATE_CANDIDATE_COUNT, ({ id, articleCount }) => id !== cluster.id && articleCount > 1)
+      .filter((candidate) => computeSimilarity(candidate) >= MIN_DUPLICATE_SIMILARITY)
+      .map((candidate) => candidate.cluster.id);
   }
 
   private isExpired(cluster: Cluster): boolean {

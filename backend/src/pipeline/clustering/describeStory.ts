@@ -1,24 +1,23 @@
-import {
-  COVERAGE_BUCKET_COUNT,
-  HOUR_MS,
-  MAX_CARD_OUTLET_COUNT,
-  MIN_LISTED_SOURCE_COUNT,
-  type Story,
-} from '@elsesaid/domain';
+import { COVERAGE_BUCKET_COUNT, DAY_MS, HOUR_MS, MAX_CARD_OUTLET_COUNT, type Story } from '@elsesaid/domain';
 import { selectCategory } from './category/selectCategory';
 import { groupWireCopies } from './groupWireCopies';
 import type { OutletReport } from './outletReport';
 import { selectHeadline } from './selectHeadline';
-import { getPublicationPeriod, type StoryRecord } from './storyRecord';
+import { getPublicationPeriod, isListed, type StoryRecord } from './storyRecord';
 
 /** A story ranks level with one that is this much newer and has half as many independent reports. */
 const RANK_HALF_LIFE_MS = 8 * HOUR_MS;
+/** A duplicate ranks as if it were a day older. */
+const DUPLICATE_RANK_PENALTY = DAY_MS / RANK_HALF_LIFE_MS;
 
 /** The fields of a story that follow from its record; analysis and editors set the others. */
 export type StoryDescription = Omit<Story, 'status' | 'correctedAt'>;
 
-// The logarithm of breadth times decay, so that stored scores stay comparable as time passes.
-function computeRankScore(independentReports: OutletReport[]): number {
+export const selectIndependentReports = ({ reports }: StoryRecord) =>
+  groupWireCopies(reports).map(([original]) => original);
+
+/** The logarithm of breadth times decay, so that stored scores stay comparable as time passes. */
+export function computeRankScore(independentReports: OutletReport[]): number {
   const timeSum = independentReports.reduce((sum, { publishedAt }) => sum + publishedAt, 0);
   return Math.log2(independentReports.length) + timeSum / independentReports.length / RANK_HALF_LIFE_MS;
 }
@@ -39,7 +38,7 @@ function countCoverage(publicationTimes: number[], startTime: number, endTime: n
 /** `record` must not be merged. */
 export function describeStory(record: StoryRecord, topicIds: string[]): StoryDescription {
   const { reports } = record;
-  const independentReports = groupWireCopies(reports).map(([original]) => original);
+  const independentReports = selectIndependentReports(record);
   const { firstPublishedAt, lastPublishedAt } = getPublicationPeriod(record);
   return {
     id: record.id,
@@ -49,8 +48,8 @@ export function describeStory(record: StoryRecord, topicIds: string[]): StoryDes
     independentReportCount: independentReports.length,
     firstSeenAt: record.firstSeenAt,
     updatedAt: lastPublishedAt,
-    isListed: reports.length >= MIN_LISTED_SOURCE_COUNT && !record.isHidden,
-    rankScore: computeRankScore(independentReports),
+    isListed: isListed(record),
+    rankScore: computeRankScore(independentReports) - (record.isDuplicate ? DUPLICATE_RANK_PENALTY : 0),
     mergedIntoId: null,
     imageUrl: record.imageUrl,
     topicIds,

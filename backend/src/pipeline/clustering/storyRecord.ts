@@ -1,4 +1,4 @@
-import type { Article, Category } from '@elsesaid/domain';
+import { type Article, type Category, MIN_LISTED_SOURCE_COUNT } from '@elsesaid/domain';
 import { createOutletReport, type OutletReport, selectEarliestReports } from './outletReport';
 
 /** The server's full account of a story, from which the public documents are derived. */
@@ -20,6 +20,8 @@ export interface StoryRecord {
   editedHeadline: string | null;
   editedCategory: Category | null;
   isHidden: boolean;
+  /** True when a story that ranks higher covers the same event. */
+  isDuplicate: boolean;
 }
 
 /** The fields of a record that depend on its articles alone; `articles` must not be empty. */
@@ -44,6 +46,7 @@ export function createStoryRecord(article: Article): StoryRecord {
     editedHeadline: null,
     editedCategory: null,
     isHidden: false,
+    isDuplicate: false,
   };
 }
 
@@ -60,6 +63,7 @@ export function mergeStoryRecords(
       reports: selectEarliestReports([...target.reports, ...source.reports]),
       firstSeenAt: Math.min(target.firstSeenAt, source.firstSeenAt),
       imageUrl: target.imageUrl ?? source.imageUrl,
+      isDuplicate: target.isDuplicate && source.isDuplicate,
     },
     source: { ...source, mergedIntoId: target.id, articleIds: [], publicationTimes: [], reports: [] },
   };
@@ -71,6 +75,8 @@ export function refreshReport(record: StoryRecord, article: Article): StoryRecor
   const reports = record.reports.map((report) => (report.id === article.id ? createOutletReport(article) : report));
   return { ...record, reports: selectEarliestReports(reports) };
 }
+
+export const isListed = ({ reports, isHidden }: StoryRecord) => reports.length >= MIN_LISTED_SOURCE_COUNT && !isHidden;
 
 export function getPublicationPeriod({ publicationTimes }: StoryRecord) {
   return { firstPublishedAt: Math.min(...publicationTimes), lastPublishedAt: Math.max(...publicationTimes) };

@@ -11,6 +11,7 @@ import { rebuildIndex } from './clusterIndex/rebuildIndex';
 import { commitStoryChanges, retryOnConflict, type StoryServices } from './commitStoryChanges';
 import { deriveRecordChanges } from './deriveRecordChanges';
 import { drainOutbox } from './drainOutbox';
+import { markDuplicateStories } from './markDuplicateStories';
 
 const MAX_BATCH_SIZE = 200;
 
@@ -34,7 +35,12 @@ async function prepareChanges(firestore: Firestore, clusterer: Clusterer, snapsh
   }
   const recordChanges = await deriveRecordChanges(firestore, articles, merges);
   if (!recordChanges) return null;
-  const { records, storyIdsByArticleId } = recordChanges;
+  const { storyIdsByArticleId } = recordChanges;
+  const grownClusters = [...new Map(indexEntries).values()]
+    .filter((cluster) => cluster !== null)
+    .filter(({ articleCount }) => articleCount > 1);
+  const duplicateIds = new Map(grownClusters.map((cluster) => [cluster.id, clusterer.findDuplicateIds(cluster)]));
+  const records = await markDuplicateStories(firestore, recordChanges.records, duplicateIds);
 
   const batch = firestore.batch();
   for (const snapshot of snapshots) {
