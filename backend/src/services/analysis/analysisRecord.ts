@@ -1,10 +1,11 @@
-import type { Analysis, AnalysisFlag, FramingCorrection, OutletFrame, Story } from '@elsesaid/domain';
+import type { Analysis, AnalysisFlag, FramingCorrection, MissingFact, OutletFrame, Story } from '@elsesaid/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { getCollection } from '../getCollection';
 
 /** Editors' decisions. They are applied whenever the analysis is read, so a later run cannot undo them. */
 export interface AnalysisCorrections {
-  withdrawnFactIds: string[];
+  /** Every wording of each withdrawn fact, since a later run may state it in another outlet's words. */
+  withdrawnFactTexts: string[];
   withdrawnQuotes: string[];
   framingByOutletId: Record<string, FramingCorrection>;
 }
@@ -28,7 +29,7 @@ export interface AnalysisRecord {
 export const EMPTY_ANALYSIS_RECORD: AnalysisRecord = {
   analysisJson: null,
   flag: null,
-  corrections: { withdrawnFactIds: [], withdrawnQuotes: [], framingByOutletId: {} },
+  corrections: { withdrawnFactTexts: [], withdrawnQuotes: [], framingByOutletId: {} },
   articleIds: [],
   sourceCount: 0,
   isDue: false,
@@ -42,6 +43,13 @@ export const getAnalysisRecords = (firestore: Firestore) => getCollection<Analys
 export function getStoryStatus(record: Pick<AnalysisRecord, 'flag' | 'analysisJson'> | undefined): Story['status'] {
   if (record?.flag) return 'flagged';
   return record?.analysisJson ? 'analysed' : 'clustering';
+}
+
+export function listFactTexts({ fact, coverage }: MissingFact): string[] {
+  return [
+    fact,
+    ...coverage.flatMap((entry) => (entry.status === 'reported' && entry.passage ? [entry.passage.text] : [])),
+  ];
 }
 
 function applyFramingCorrection(frame: OutletFrame, { framing, phrase }: FramingCorrection): OutletFrame {
@@ -63,9 +71,11 @@ export function getCorrectedAnalysis(record: AnalysisRecord | undefined): Analys
   if (!record?.analysisJson) return null;
   const analysis: Analysis = JSON.parse(record.analysisJson);
   const { corrections } = record;
+  const isWithdrawn = (fact: MissingFact) =>
+    listFactTexts(fact).some((text) => corrections.withdrawnFactTexts.includes(text));
   return {
     ...analysis,
-    missingFacts: analysis.missingFacts.filter((fact) => !corrections.withdrawnFactIds.includes(fact.id)),
+    missingFacts: analysis.missingFacts.filter((fact) => !isWithdrawn(fact)),
     frames: analysis.frames.map((frame) => correctFrame(frame, corrections)),
   };
 }

@@ -3,7 +3,7 @@ import { type AnalysisCorrections, EMPTY_ANALYSIS_RECORD, getAnalysisRecords } f
 
 function mergeCorrections(source: AnalysisCorrections, target: AnalysisCorrections): AnalysisCorrections {
   return {
-    withdrawnFactIds: [...source.withdrawnFactIds, ...target.withdrawnFactIds],
+    withdrawnFactTexts: [...source.withdrawnFactTexts, ...target.withdrawnFactTexts],
     withdrawnQuotes: [...source.withdrawnQuotes, ...target.withdrawnQuotes],
     framingByOutletId: { ...source.framingByOutletId, ...target.framingByOutletId },
   };

@@ -7,7 +7,10 @@ import { correctFraming, withdrawFact, withdrawQuote } from './reviewAnalysis';
 
 const ANALYSIS = {
   frames: [{ outletId: 'post', headline: 'Docks shut after leak', quote: 'We acted at once', speaker: 'The port' }],
-  missingFacts: [{ id: 'inspections' }, { id: 'siren' }],
+  missingFacts: [
+    { id: 'inspections', fact: 'Two inspections failed.', coverage: [] },
+    { id: 'siren', fact: 'No siren sounded.', coverage: [] },
+  ],
 };
 
 async function storeAnalysedStory() {

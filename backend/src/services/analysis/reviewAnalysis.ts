@@ -7,6 +7,7 @@ import {
   EMPTY_ANALYSIS_RECORD,
   getAnalysisRecords,
   getCorrectedAnalysis,
+  listFactTexts,
 } from './analysisRecord';
 
 type ReviewServices = Pick<ServerServices, 'firestore' | 'getCurrentTime'>;
@@ -44,9 +45,10 @@ async function storeCorrection(
 const createAbsenceRefusal = (name: string) => new RefusalError('not-found', `This ${name} is not in the analysis.`);
 
 export function withdrawFact(services: ReviewServices, storyId: string, factId: string) {
-  return storeCorrection(services, storyId, ({ missingFacts }, { withdrawnFactIds }) => {
-    if (!missingFacts.some(({ id }) => id === factId)) throw createAbsenceRefusal('fact');
-    return { withdrawnFactIds: [...withdrawnFactIds, factId] };
+  return storeCorrection(services, storyId, ({ missingFacts }, { withdrawnFactTexts }) => {
+    const fact = missingFacts.find(({ id }) => id === factId);
+    if (!fact) throw createAbsenceRefusal('fact');
+    return { withdrawnFactTexts: [...withdrawnFactTexts, ...listFactTexts(fact)] };
   });
 }
 
