@@ -19,7 +19,7 @@ export const BORDER_CEASEFIRE: SampleEvent = {
         'Two earlier truces collapsed within days, with each government blaming the other. Diplomats said that this one had a better chance because snow would soon close the mountain roads that supply both armies.',
         'Talks on a lasting settlement are due to begin next month. Neither president attended the signing, but both issued statements in support of it.',
       ],
-      ageMinutes: 900,
+      ageMinutes: 760,
     },
     {
       outletId: 'the-meridian',
@@ -37,7 +37,7 @@ export const BORDER_CEASEFIRE: SampleEvent = {
         'The deal has been criticised by nationalist parties in both capitals. Temmark’s governing coalition has a thin majority, and one of its partners has threatened to leave if the dam is not on the agenda of the next round.',
         'Talks on a lasting settlement are due to begin next month. Mediators have proposed a joint commission to share the river’s water, an idea that both sides have rejected before.',
       ],
-      ageMinutes: 760,
+      ageMinutes: 900,
     },
     {
       outletId: 'evening-courier',

@@ -19,7 +19,7 @@ export const CHIP_PLANT_DELAY: SampleEvent = {
         'The Kestrel Vale project is the largest private investment in the country’s history. The government has described it as the centre of its plan to rely less on imported semiconductors.',
         'The industry ministry said that it had been told of the decision in advance and remained confident that the plant would open. Halden will give a detailed schedule with its annual results.',
       ],
-      ageMinutes: 600,
+      ageMinutes: 470,
     },
     {
       outletId: 'civic-ledger',
@@ -37,7 +37,7 @@ export const CHIP_PLANT_DELAY: SampleEvent = {
         'The local college has just enrolled its first class of chip technicians. They will graduate long before the jobs that they are training for exist.',
         'Halden said that it had met every condition of the grant. The industry ministry said that it remained confident that the plant would open.',
       ],
-      ageMinutes: 470,
+      ageMinutes: 600,
     },
     {
       outletId: 'signal-24',

@@ -19,7 +19,7 @@ export const ENERGY_DEBATE: SampleEvent = {
         'A snap poll of viewers found no clear winner, with many saying that neither leader had explained how the plans would be paid for. Energy bills rank second only to health among voters’ concerns.',
         'The leaders will meet again in two weeks for a debate on public services. Voting takes place next month.',
       ],
-      ageMinutes: 800,
+      ageMinutes: 690,
     },
     {
       outletId: 'civic-ledger',
@@ -37,7 +37,7 @@ export const ENERGY_DEBATE: SampleEvent = {
         'The debate drew 3.4 million viewers. Broadcasting rules require sponsors of current affairs programmes to be named, but it is unclear whether they apply to events that are organised by a separate company.',
         'The regulator said that it was assessing complaints. The leaders will meet again in two weeks.',
       ],
-      ageMinutes: 690,
+      ageMinutes: 800,
     },
     {
       outletId: 'the-meridian',

@@ -14,7 +14,7 @@ export const SCHOOL_MEALS_STUDY: SampleEvent = {
         'Obesity was 7% lower after four years at schools with free meals than at similar schools without them. Pupils also ate more vegetables and missed fewer days through illness.',
         '“It is a modest effect, but very few policies move this number at all,” said Farah Nasser, the professor of nutrition who led the study.',
         'The researchers followed children at 210 schools, comparing districts that introduced free school meals with neighbouring districts that did not. The effect was largest among children from the poorest homes.',
-        'The study also found that one in five school meals contained more salt than guidelines allow. Packed lunches were saltier on average than school meals, and held about twice as much sugar.',
+        'The study also found that one in five school meals contained more salt than guidelines allow. Packed lunches were 30% saltier than canteen dishes, and had twice as much sugar.',
         'The authors cautioned that the study was observational and could not prove that the meals caused the difference. Districts that chose to pay for lunches may also have done other things to improve health.',
         'Extending free meals to every primary school would cost about $320 million a year. The Education Ministry said that it would consider the findings before the next budget.',
         'The research was paid for by the national research council and reviewed by independent scientists before publication. The team plans to follow the same children through secondary school.',
@@ -29,7 +29,7 @@ export const SCHOOL_MEALS_STUDY: SampleEvent = {
         'One in five school meals holds too much salt, according to a Wexmoor University study of 48,000 pupils.',
       paragraphs: [
         'Parents have been warned about what is on their children’s plates after a study found that one in five school meals contained more salt than guidelines allow.',
-        'Researchers at Wexmoor University followed 48,000 pupils at 210 schools and sent samples of their lunches to a laboratory. Pizza, gravy and sausages were the worst offenders.',
+        'Researchers at Wexmoor University followed 48,000 pupils at 210 schools and sent samples of their food to a laboratory. Pizza, gravy and sausages were the worst offenders.',
         '“I thought a hot dinner was the healthy option, and now I do not know what to think,” said Carla Whitlock, a mother of three from Port Aldern. She said that she would be sending sandwiches from now on.',
         'Eating too much salt in childhood can raise blood pressure, which increases the risk of strokes and heart attacks in later life. Doctors say that a taste for salty food is formed early and is hard to shake off.',
         'One slice of pizza tested by the team held most of the salt that a young child should eat in a whole day. The researchers did not name the schools or the caterers involved.',
@@ -48,7 +48,7 @@ export const SCHOOL_MEALS_STUDY: SampleEvent = {
       paragraphs: [
         'Free school meals are associated with a small but lasting fall in childhood obesity, a four-year study by Wexmoor University has found.',
         'The researchers followed 48,000 pupils at 210 schools. Obesity was 7% lower at schools with free meals than at similar schools without them, and the gap was widest among children from the poorest homes.',
-        'One in five school meals contained more salt than guidelines allow. However, packed lunches were saltier on average than school meals and held about twice as much sugar.',
+        'One in five school meals contained more salt than guidelines allow. However, packed lunches were 30% saltier than canteen dishes and had twice as much sugar.',
         '“The worst thing a parent could take from our work is that sandwiches are safer,” said Farah Nasser, who led the study. She said that the salt could be reduced by changing a handful of recipes.',
         'The study was observational and cannot prove that the meals caused the difference. The team tried to allow for family income, parents’ weight and access to playing fields, but other factors may have played a part.',
         'Statisticians who were not involved said that the design was about as strong as such research can be without a trial. They noted that the result matches smaller studies from other countries.',

@@ -11,7 +11,7 @@ export const TRANSIT_DATA_BREACH: SampleEvent = {
         'Hackers stole the personal data of Veland Transit passengers in a ransomware attack that shut down ticket machines.',
       paragraphs: [
         'Hackers stole the personal data of Veland Transit passengers in a ransomware attack that shut down ticket machines across the capital, the operator said.',
-        'About 300,000 customers had their names, addresses and phone numbers taken. Payment card details were stored separately and were not affected.',
+        'About 300,000 customers had their details taken, the operator said. The files hold names and addresses, but payment card details were stored separately and were not affected.',
         '“We have not paid a ransom and we will not pay one,” said Hugo Lindgren, the chief executive of Veland Transit. He apologised to passengers and said that everyone affected would receive a letter.',
         'Trains and buses ran normally, because signalling uses a separate network. Staff opened the barriers at stations and let passengers travel free while engineers restored the ticket machines from backups.',
         'The National Cyber Centre is investigating the attack with the police. A criminal group that has previously targeted hospitals and councils claimed responsibility on its website and threatened to publish the files.',
@@ -32,7 +32,7 @@ export const TRANSIT_DATA_BREACH: SampleEvent = {
         'About 1.1 million customers had their details taken, the report says, far more than the operator first announced. The stolen files include three years of journey histories, which show where and when each passenger travelled.',
         '“A travel record tells you where someone sleeps, works and worships,” said Noor Haddad, a lawyer at the Privacy League. She said that the operator had never explained why it kept the records for so long.',
         'The ransomware attack shut down ticket machines across the capital, although trains and buses ran normally. Payment card details were stored separately and were not affected.',
-        'Auditors listed the server as a serious risk last spring. Minutes of a board meeting show that its replacement was postponed to save money, along with other work on the ticketing system.',
+        'An audit last spring rated the operator’s servers a serious risk, but directors postponed a $2 million upgrade to save money. Minutes of a board meeting show that nobody objected.',
         'The data protection commissioner has opened an inquiry and can impose a fine if she finds that the operator was careless. The National Cyber Centre is investigating the attack with the police.',
         'Groups that support victims of stalking urged the operator to contact the passengers most at risk first. They said that some might need to change their daily routes or even move house.',
         'Veland Transit said that it had not paid a ransom and that its review was not yet complete.',

@@ -1,10 +1,11 @@
 import type { TextRange } from '@elsesaid/domain';
 import type { DraftFrame } from '../analysisDraft';
 import { labelFraming } from '../framing/labelFraming';
-import { type ArticleSentence, hasQuotation, type ParsedArticle } from '../text/parseArticle';
+import { findSpeaker } from '../text/findSpeaker';
+import { type ArticleSentence, hasQuotation, listQuotationRanges, type ParsedArticle } from '../text/parseArticle';
 import { countWords, isVerb } from '../text/parseSentences';
 import type { ParsedStory } from '../text/parseStory';
-import { findSpeaker } from './findSpeaker';
+import { trimQuote } from '../text/quotations';
 
 const MIN_QUOTE_WORD_COUNT = 5;
 const MAX_QUOTE_WORD_COUNT = 55;
@@ -32,18 +33,14 @@ interface QuoteCandidate {
 
 function createQuoteCandidate(sentence: ArticleSentence, range: TextRange): QuoteCandidate | null {
   const { article, paragraph, start, tokens, proseIndex } = sentence;
-  // The closing comma or full stop belongs to the reporter's sentence.
-  const quote = paragraph.text
-    .slice(range.start, range.end)
-    .trim()
-    .replace(/(?<!\.)[.,]$/, '');
+  const quote = trimQuote(paragraph.text.slice(range.start, range.end));
   const wordCount = countWords(quote);
   const quotedTokens = tokens.filter((token) => start + token.start >= range.start && start + token.start < range.end);
   if (wordCount < MIN_QUOTE_WORD_COUNT || wordCount > MAX_QUOTE_WORD_COUNT || !quotedTokens.some(isVerb)) return null;
   // Words in title case are the name of a work.
   if (!/ \p{Ll}{4}/u.test(quote)) return null;
 
-  const speaker = findSpeaker(sentence, range);
+  const speaker = findSpeaker(article, paragraph, range);
   const isWholeSentence = /^[\p{Lu}\d]/u.test(quote);
   if (!speaker && !isWholeSentence) return null;
   const isOnHeadline = quotedTokens.some(({ term }) => term && article.sentences[0]?.terms.has(term));
@@ -59,8 +56,7 @@ function createQuoteCandidate(sentence: ArticleSentence, range: TextRange): Quot
 }
 
 function listQuotes(sentence: ArticleSentence): QuoteCandidate[] {
-  return sentence.paragraph.quotations
-    .filter(({ start }) => start >= sentence.start && start < sentence.start + sentence.text.length)
+  return listQuotationRanges(sentence)
     .map((range) => createQuoteCandidate(sentence, range))
     .filter((candidate) => candidate !== null);
 }

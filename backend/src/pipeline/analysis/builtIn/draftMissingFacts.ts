@@ -4,7 +4,7 @@ import { checkClaim } from '../coverage/checkClaim';
 import { judgeCoverage, type Verdict } from '../coverage/judgeCoverage';
 import { isClearMatch } from '../coverage/matchWording';
 import type { ParsedArticle } from '../text/parseArticle';
-import { parseClaim, type Sentence } from '../text/parseSentences';
+import { computeTermShare, parseClaim, type Sentence } from '../text/parseSentences';
 import type { ParsedStory } from '../text/parseStory';
 import { type Candidate, isRepetition } from './listCandidates';
 import { rankFacts } from './rankFacts';
@@ -12,6 +12,7 @@ import { toDraftClaim } from './toDraftClaims';
 
 const MAX_JUDGED_CANDIDATE_COUNT = 30;
 const MIN_CLEAR_REPORT_SHARE = 0.8;
+const MIN_ELABORATION_TERM_SHARE = 0.25;
 const MAX_UNSURE_SHARE = 0.4;
 /** A fact from a single report is added only up to this many facts in all. */
 const MAX_COUNT_WITH_UNCONFIRMED_FACTS = 3;
@@ -24,6 +25,12 @@ function hasClearVerdicts(fact: Sentence, verdicts: Verdict[]): boolean {
     (verdict) => verdict.status === 'unverified' && verdict.reason === 'unsure',
   ).length;
   return clearCount >= MIN_CLEAR_REPORT_SHARE * reports.length && unsureCount <= MAX_UNSURE_SHARE * verdicts.length;
+}
+
+/** True for neighbouring sentences on one matter, such as a poll's result and its details. */
+function isElaboration({ sentence: first }: Candidate, { sentence: second }: Candidate): boolean {
+  const isAdjacent = first.article === second.article && Math.abs(first.index - second.index) === 1;
+  return isAdjacent && computeTermShare(second, first.terms) >= MIN_ELABORATION_TERM_SHARE;
 }
 
 /** Returns the most important concrete statements that some outlet's full text lacks. `lead` opens the summary. */
@@ -47,7 +54,7 @@ export function draftMissingFacts(
   for (const candidate of rankFacts(candidates, coreArticles)) {
     if (facts.length === MAX_MISSING_FACT_COUNT || judgedCount === MAX_JUDGED_CANDIDATE_COUNT) break;
     if (candidate.confirmations.length === 0 && facts.length >= MAX_COUNT_WITH_UNCONFIRMED_FACTS) continue;
-    if (selected.some((other) => isRepetition(other, candidate))) continue;
+    if (selected.some((other) => isRepetition(other, candidate) || isElaboration(other, candidate))) continue;
     judgedCount += 1;
 
     const draftClaim = toDraftClaim(candidate.sentence, headlineText);

@@ -3,7 +3,7 @@ import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import { computeTermShare } from '../text/parseSentences';
 import { type Candidate, getProminence } from './listCandidates';
 import { countUnknownReferences } from './references';
-import { collectTerms, selectNext } from './selection';
+import { collectTerms, findBest, selectNext } from './selection';
 import { toDraftClaims } from './toDraftClaims';
 
 const MAX_FULL_STORY_SENTENCE_COUNT = 8;
@@ -13,11 +13,6 @@ const ASIDE_FACTOR = 0.6;
 const UNCONFIRMED_FACTOR = 0.7;
 const SUCCESSOR_FACTOR = 1.3;
 const CLOSENESS_WEIGHT = 2;
-
-function findBest<Item>(items: Item[], getScore: (item: Item) => number): Item | undefined {
-  const scores = items.map(getScore);
-  return items[scores.indexOf(Math.max(...scores))];
-}
 
 function isSuccessor(sentence: ArticleSentence, previous: ArticleSentence): boolean {
   return sentence.article === previous.article && sentence.index === previous.index + 1;

@@ -21,9 +21,13 @@ describe('isStandalone', () => {
     { name: 'a pronoun in the attribution', input: 'The hull was holed in two places, she said.' },
     { name: 'an object pronoun', input: 'Divers will try to reach them on Tuesday morning.' },
     { name: 'a demonstrative', input: 'This route carries most of the island’s food.' },
+    { name: 'a demonstrative object', input: 'The operator rejected that plan, citing the cost of fuel.' },
+    { name: 'an ordinal from a list', input: 'Second, the harbour is too shallow for a larger boat.' },
+    { name: 'the writer’s verdict', input: 'There is no question that the operator was reckless.' },
     { name: 'a connective that cannot be cut', input: 'Instead, the operator hired a smaller boat from Norway.' },
     { name: 'a number without its noun', input: 'By noon, only 18 percent had been refunded to passengers.' },
     { name: 'a list item', input: 'Be able to inspect every boat in the harbour.' },
+    { name: 'an attribution without its quotation', input: 'Nora Quill, a passenger from Inverlow, said.' },
     { name: 'a caption', input: 'Passengers wave as a lifeboat enters the harbour at Inverlow.' },
     { name: 'an address to the reader', input: 'You can find the new timetable on the operator’s website.' },
     {
@@ -32,5 +36,15 @@ describe('isStandalone', () => {
     },
   ])('rejects $name', ({ input }) => {
     expect(checkLastSentence(input)).toBe(false);
+  });
+
+  const LEAD_WITH_PRONOUN = 'Nora Quill of Inverlow has sued the operator, months after it stranded her at sea.';
+
+  it('accepts pronouns after a name in the first sentence of an article', () => {
+    expect(checkLastSentence(LEAD_WITH_PRONOUN)).toBe(true);
+  });
+
+  it('rejects the same pronouns in a later sentence', () => {
+    expect(checkLastSentence(`${FERRY_LEAD} ${LEAD_WITH_PRONOUN}`)).toBe(false);
   });
 });

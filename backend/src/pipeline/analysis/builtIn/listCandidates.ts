@@ -1,11 +1,12 @@
 import { isClearMatch, matchWording, type WordingMatch } from '../coverage/matchWording';
+import { sharesTermPair } from '../coverage/termPairs';
 import { labelFraming } from '../framing/labelFraming';
 import { findQuantities } from '../text/findQuantities';
 import { type ArticleSentence, getNarrationTokens, type ParsedArticle } from '../text/parseArticle';
 import { computeTermShare } from '../text/parseSentences';
 import { findMeasurements } from './findMeasurements';
 import { isStandalone } from './isStandalone';
-import { SPEECH_VERB } from './people';
+import { SPEECH_VERB } from '../text/people';
 
 const MAX_PROSE_INDEX = 30;
 const HALF_PROMINENCE_INDEX = 6;
@@ -24,7 +25,7 @@ const MIN_LOADED_SUPPORT = 0.25;
 const LOADED_WORDING_FACTOR = 0.5;
 const ATTRIBUTION_PATTERN = new RegExp(`\\b(?:${SPEECH_VERB}|[Aa]ccording to)\\b`);
 /** Notes on the reporting itself. */
-const PROCESS_PATTERN = /\b(?:for comment|to comment|not comment|anonymity|first reported)\b/;
+const PROCESS_PATTERN = /\b(?:for comment|to comment|not comment|anonymity|first reported|correspondent)\b/;
 
 /** A sentence that could be shown outside its article. */
 export interface Candidate {
@@ -94,9 +95,9 @@ export function listCandidates(articles: ParsedArticle[]): Candidate[] {
     .sort((first, second) => second.importance - first.importance);
 }
 
-/** Two outlets' sentences with one verb need fewer shared terms to be the same news. */
+/** Sentences with one verb need fewer shared terms to be the same news. Within an article they must share a phrase too. */
 function isParallel(first: ArticleSentence, second: ArticleSentence): boolean {
-  if (first.article === second.article) return false;
+  if (first.article === second.article && !sharesTermPair(first, second)) return false;
   return first.tokens.some(
     ({ partOfSpeech, term }) => partOfSpeech === 'VERB' && term !== null && second.terms.has(term),
   );

@@ -1,6 +1,6 @@
-import type { ParsedArticle } from '../text/parseArticle';
-import { isNoun, isVerb, type Sentence, type Token } from '../text/parseSentences';
-import { isSurname } from './people';
+import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
+import { isNoun, isVerb, type Token } from '../text/parseSentences';
+import { findPerson, isSurname } from '../text/people';
 
 const SINGULAR_PRONOUN_PATTERN = /^(?:he|she|him|his|her)$/;
 const PRONOUN_PATTERN = /^(?:he|she|him|his|her|it|its|they|them|their)$/;
@@ -8,15 +8,17 @@ const POSSESSIVE_PATTERN = /^(?:his|her|its|their)$/;
 const TIME_NOUN_PATTERN = /^(?:week|weekend|month|year|morning|afternoon|evening|spring|summer|autumn|fall|winter)$/;
 /** "The move" and its like stand for the previous sentence, whatever was said earlier. */
 const SUMMARIZING_NOUN_PATTERN =
-  /^(?:move|step|news|comment|remark|statement|announcement|development|revelation|incident|episode|issue|matter|situation|idea|figure|number|change|action|effort|claim|response|result|rise|increase|fall|drop|decline|exchange|report|source|person|official|spokes\w+|group|pair|latter)$/;
+  /^(?:move|step|news|comment|remark|statement|announcement|development|revelation|incident|episode|issue|matter|situation|idea|figure|number|change|action|effort|claim|response|result|rise|increase|fall|drop|decline|exchange|report|source|person|official|spokes\w+|group|pair|latter|observance)$/;
 const COMPARISON_PATTERN =
-  /\b(?:Yesterday|similar|then(?!-)|later(?! this)|eventually|again|instead(?! of)|the same(?!-))\b/;
+  /\b(?:Yesterday|similar|then(?!-)|later(?! this)|eventually|again|another|both(?!.* and )|instead(?! of)|the same(?!-))\b/;
 const UNKNOWN_SUBJECT_COST = 2;
 const SUMMARIZING_SUBJECT_COST = 4;
 
 const isCommonNoun = ({ partOfSpeech, term }: Token) => partOfSpeech === 'NOUN' && term !== null;
 
-function hasAntecedent(pronoun: string, earlierTokens: Token[], article: ParsedArticle): boolean {
+function hasAntecedent(tokens: Token[], index: number, article: ParsedArticle): boolean {
+  const pronoun = tokens[index]?.text.toLowerCase() ?? '';
+  const earlierTokens = tokens.slice(0, index);
   const previousWord = earlierTokens.at(-1)?.text ?? '';
   // A pronoun that starts a clause, as in "Ten were hurt, he said", points to an earlier sentence.
   const startsClause =
@@ -29,32 +31,66 @@ function hasAntecedent(pronoun: string, earlierTokens: Token[], article: ParsedA
   if (needsThing && !earlierTokens.some(isCommonNoun)) return false;
 
   // An object pronoun cannot stand for the subject, so it needs a second noun phrase.
-  const isObject = pronoun === 'him' || pronoun === 'them' || (pronoun === 'it' && previousWord.endsWith('ing'));
+  const isObjectIt = pronoun === 'it' && (previousWord.endsWith('ing') || tokens[index + 1]?.text === 'as');
+  const isObject = pronoun === 'him' || pronoun === 'them' || isObjectIt;
   const nounPhraseEnds = earlierTokens
     .map(isNoun)
-    .filter((isInPhrase, index, flags) => isInPhrase && !flags[index + 1]);
+    .filter((isInPhrase, tokenIndex, flags) => isInPhrase && !flags[tokenIndex + 1]);
   return nounPhraseEnds.length >= (isObject ? 2 : 1);
+}
+
+/** "That" as in "refused that approach", and not as in "said that prices rose". */
+function isDemonstrativeThat(tokens: Token[], index: number): boolean {
+  if (index === 0 || tokens[index - 1]?.partOfSpeech === 'ADP') return true;
+  const [noun, following] = tokens.slice(index + 1);
+  return (
+    noun?.partOfSpeech === 'NOUN' &&
+    noun.text === noun.lemma &&
+    /^(?:PUNCT|ADP)$/.test(following?.partOfSpeech ?? '') &&
+    following?.text !== '-' &&
+    following?.text !== 'of'
+  );
 }
 
 /** True when the token at `index` points to something outside the sentence. */
 export function isDangling(tokens: Token[], index: number, article: ParsedArticle): boolean {
   const word = tokens[index]?.text.toLowerCase() ?? '';
   const nextWord = tokens[index + 1]?.lemma ?? '';
-  if (word === 'there') return tokens[index - 1]?.partOfSpeech === 'NOUN' && !/^(?:be|have|will|would)$/.test(nextWord);
-  if (PRONOUN_PATTERN.test(word)) return !hasAntecedent(word, tokens.slice(0, index), article);
+  if (word === 'there')
+    return tokens.slice(0, index).slice(-1).some(isNoun) && !/^(?:be|have|will|would)$/.test(nextWord);
+  if (PRONOUN_PATTERN.test(word)) return !hasAntecedent(tokens, index, article);
   if (word === 'this') return !TIME_NOUN_PATTERN.test(nextWord);
   if (word === 'those') return !/^(?:who|with|in|of)$/.test(nextWord);
-  if (word === 'that') return index === 0 || tokens[index - 1]?.partOfSpeech === 'ADP';
+  if (word === 'that') return isDemonstrativeThat(tokens, index);
   return word === 'these' || word === 'here';
+}
+
+/** True when `sentence` opens with the last word of a longer name, which cannot be restored from the article. */
+function opensWithUnknownSurname(
+  { tokens, article, index }: ArticleSentence,
+  knownTerms: ReadonlySet<string>,
+): boolean {
+  const [first, second] = tokens;
+  if (first?.partOfSpeech !== 'PROPN' || !first.term || !second || isNoun(second)) return false;
+  if (knownTerms.has(first.term) || findPerson(article, first.text)) return false;
+  return article.sentences
+    .slice(1, index)
+    .some((earlier) =>
+      earlier.tokens.some(
+        ({ text }, tokenIndex) => text === first.text && earlier.tokens[tokenIndex - 1]?.partOfSpeech === 'PROPN',
+      ),
+    );
 }
 
 /**
  * Counts the phrases such as "the letter" whose noun is not in `knownTerms`. A phrase that goes on to say which one it
  * means, as "the head of the union" does, needs no earlier mention. A subject counts more than once.
  */
-export function countUnknownReferences({ text, tokens }: Sentence, knownTerms: ReadonlySet<string>): number {
+export function countUnknownReferences(sentence: ArticleSentence, knownTerms: ReadonlySet<string>): number {
+  const { text, tokens } = sentence;
   const verbIndex = tokens.findIndex(isVerb);
   let count = COMPARISON_PATTERN.test(text) ? 1 : 0;
+  if (opensWithUnknownSurname(sentence, knownTerms)) count += SUMMARIZING_SUBJECT_COST;
   tokens.forEach(({ lemma }, index) => {
     if (lemma !== 'the') return;
     const followingTokens = tokens.slice(index + 1);

@@ -6,6 +6,11 @@ import { countUnknownReferences } from './references';
 const MAX_TOLD_TERM_SHARE = 0.55;
 const UNKNOWN_REFERENCE_FACTOR = 0.7;
 
+export function findBest<Item>(items: Item[], getScore: (item: Item) => number): Item | undefined {
+  const scores = items.map(getScore);
+  return items[scores.indexOf(Math.max(...scores))];
+}
+
 export function collectTerms(selection: Candidate[]): Set<string> {
   return new Set(selection.flatMap(({ sentence }) => [...sentence.terms]));
 }

@@ -26,6 +26,16 @@ describe('toDraftClaims', () => {
     );
   });
 
+  it('leaves a company’s name that a longer name ends with', () => {
+    const context = 'Corvane said that the hull was sound. Activists formed Stop Corvane in March.';
+    expect(editSentences(context, 'Corvane inspected the rudder.')).toEqual(['Corvane inspected the rudder.']);
+  });
+
+  it('takes no part of a title for a first name', () => {
+    const context = 'Commissioner for Transport Nora Quill said that the hull was sound.';
+    expect(editSentences(context, 'Quill inspected the rudder.')).toEqual(['Nora Quill inspected the rudder.']);
+  });
+
   it('leaves a surname that two people share', () => {
     const context = `${INTRODUCTION} Peter Quill said that the deck was wet.`;
     expect(editSentences(context, 'Quill inspected the rudder.')).toEqual(['Quill inspected the rudder.']);

@@ -1,7 +1,7 @@
 import type { DraftClaim } from '../analysisDraft';
 import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import { CONNECTIVE_PATTERN } from './isStandalone';
-import { findNames, findPerson } from './people';
+import { findNames, findPerson } from '../text/people';
 
 const TICKER_PATTERN = / \((?:NYSE|NASDAQ|Nasdaq|LON|OTC\w*): ?[\w.]+\)| \([A-Z]{1,5}\.[A-Z]{1,2}\)/g;
 /** Each removes a link to the previous sentence, or clutter, without changing what is stated. */
@@ -14,6 +14,10 @@ const EDITS: [pattern: RegExp, replacement: string][] = [
   [TICKER_PATTERN, ''],
 ];
 
+/** A word after an article, or one that starts a longer name, is no surname. A quotation is never edited. */
+const NON_SURNAME_BEFORE_PATTERN = /["“‘]|\b(?:the|an?) $/i;
+const NON_SURNAME_AFTER_PATTERN = /^ (?:of|for|&) \p{Lu}/u;
+
 /** Cuts the links to the sentence's own article, and names in full each person whom `precedingText` has not. */
 export function toDraftClaim(sentence: ArticleSentence, precedingText: string): DraftClaim {
   let text = EDITS.reduce((edited, [pattern, replacement]) => edited.replace(pattern, replacement), sentence.text);
@@ -23,8 +27,13 @@ export function toDraftClaim(sentence: ArticleSentence, precedingText: string): 
     if (!mention.isSurnameOnly || !isFirstMention || precedingText.includes(mention.surname)) continue;
     const textBefore = text.slice(0, mention.start);
     const person = findPerson(sentence.article, mention.surname);
-    if (!person || /["“‘]|\b(?:the|an?) $/i.test(textBefore)) continue;
     const textAfter = text.slice(mention.start + mention.text.length);
+    if (
+      !person?.isNamedInFullFirst ||
+      NON_SURNAME_BEFORE_PATTERN.test(textBefore) ||
+      NON_SURNAME_AFTER_PATTERN.test(textAfter)
+    )
+      continue;
     const isSubject = /(?:^|, )$/.test(textBefore) && textAfter.startsWith(' ');
     const introduction = person.role ? `${person.name}, ${person.role},` : person.titledName;
     text = textBefore + (isSubject ? introduction : person.name) + textAfter;

@@ -4,20 +4,30 @@ import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import type { Sentence } from '../text/parseSentences';
 import { findQuotations } from '../text/quotations';
 import { hasConflictingAmount, lacksKeyAmount } from './compareAmounts';
+import { computeSimilarity } from './computeSimilarity';
 import { countSharedCommonTerms, matchWording, type WordingMatch } from './matchWording';
+import { countSharedTermPairs } from './termPairs';
 
-const MAX_OMITTED_SCORE = 0.356;
-const MIN_REPORTED_SCORE = 0.59;
+const MAX_OMITTED_SCORE = 0.405;
+const MIN_REPORTED_SCORE = 0.648;
+/** However alike the articles are, the matched sentence must have this much of the claim's own wording. */
+const MIN_REPORTED_SHARE = 0.25;
 
 const CONTEXT_SENTENCE_COUNT = 2;
 const MIN_CONTEXT_TERM_COUNT = 4;
 const CONTEXT_WEIGHT = 1.5;
 /** For each word other than a name that the matched sentence shares, since a long claim is often told in part. */
 const SHARED_WORD_BONUS = 0.02;
+/** For each pair of terms that both put side by side, which happens by chance less often than a single term. */
+const SHARED_PAIR_BONUS = 0.03;
+const MAX_SHARED_PAIR_COUNT = 3;
 const SHARED_NUMBER_BONUS = 0.1;
 /** What one outlet opens with, the others seldom skip. */
 const LEAD_BONUS = 0.1;
 const LEAD_SENTENCE_COUNT = 3;
+/** The more two articles have in common, the likelier it is that they share any one claim. */
+const SIMILARITY_WEIGHT = 0.25;
+const TYPICAL_SIMILARITY = 0.5;
 const MIN_NEW_TERM_COUNT = 3;
 const MIN_REPORTED_NEW_TERM_SHARE = 0.2;
 const SUBJECT_ONLY_FACTOR = 0.6;
@@ -75,8 +85,10 @@ function scoreTraces({ sentence, origin }: Claim, article: ParsedArticle, match:
   return (
     match.share * (1 + CONTEXT_WEIGHT * computeContextShare(origin, article)) +
     SHARED_WORD_BONUS * countSharedCommonTerms(sentence, match.sentence) +
+    SHARED_PAIR_BONUS * Math.min(MAX_SHARED_PAIR_COUNT, countSharedTermPairs(sentence, article)) +
     (listPresence(sentence, 'NUM', article).includes(true) ? SHARED_NUMBER_BONUS : 0) +
-    (isLead ? LEAD_BONUS : 0)
+    (isLead ? LEAD_BONUS : 0) +
+    SIMILARITY_WEIGHT * (computeSimilarity(origin.article, article) - TYPICAL_SIMILARITY)
   );
 }
 
@@ -97,9 +109,10 @@ export function checkClaim(claim: Claim, article: ParsedArticle): ClaimCheck {
   const newTermShare = computeNewTermShare(sentence, article);
   const score = match ? scoreTraces(claim, article, match) * (newTermShare === 0 ? SUBJECT_ONLY_FACTOR : 1) : 0;
   if (!match || score <= MAX_OMITTED_SCORE) return { status: article.isFullyRead ? 'omitted' : 'unverified' };
-  if (score < MIN_REPORTED_SCORE || newTermShare < MIN_REPORTED_NEW_TERM_SHARE) return { status: 'unverified' };
 
   const isReported =
+    match.share >= MIN_REPORTED_SHARE &&
+    newTermShare >= MIN_REPORTED_NEW_TERM_SHARE &&
     score - scoreAbsentDetails(sentence, article) >= MIN_REPORTED_SCORE &&
     !hasConflictingAmount(sentence, match.sentence) &&
     !lacksKeyAmount(sentence, article.sentences);

@@ -1,4 +1,4 @@
-import { memoize } from '../text/memoize';
+import { memoize, memoizePair } from '../text/memoize';
 import type { ParsedArticle } from '../text/parseArticle';
 
 const getUnitVector = memoize(({ sentenceIndexesByTerm }: ParsedArticle) => {
@@ -7,9 +7,9 @@ const getUnitVector = memoize(({ sentenceIndexesByTerm }: ParsedArticle) => {
 });
 
 /** The cosine similarity of the articles' term counts, from 0 to 1. */
-export function computeSimilarity(first: ParsedArticle, second: ParsedArticle): number {
+export const computeSimilarity = memoizePair((first: ParsedArticle, second: ParsedArticle): number => {
   const secondVector = getUnitVector(second);
   let similarity = 0;
   getUnitVector(first).forEach((weight, term) => (similarity += weight * (secondVector.get(term) ?? 0)));
   return similarity;
-}
+});

@@ -1,5 +1,5 @@
 import type { PartOfSpeech } from 'wink-nlp';
-import { memoize } from '../text/memoize';
+import { memoize, memoizePair } from '../text/memoize';
 import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import type { Sentence } from '../text/parseSentences';
 import { lacksKeyAmount } from './compareAmounts';
@@ -60,14 +60,8 @@ function computeMatch(claim: Sentence, { sentences, sentenceIndexesByTerm }: Par
   return sentence && bestGain > 0 ? { sentence, share: (distantWeight + bestGain) / totalWeight } : null;
 }
 
-const getMatchCache = memoize<Sentence, Map<ParsedArticle, WordingMatch | null>>(() => new Map());
-
-/** Finds where `article` comes closest to the wording of `claim`; null when they share no term. */
-export function matchWording(claim: Sentence, article: ParsedArticle): WordingMatch | null {
-  const matchByArticle = getMatchCache(claim);
-  if (!matchByArticle.has(article)) matchByArticle.set(article, computeMatch(claim, article));
-  return matchByArticle.get(article) ?? null;
-}
+/** Finds where an article comes closest to the wording of a claim; null when they share no term. */
+export const matchWording = memoizePair(computeMatch);
 
 /** Counts the words of `claim`, other than names, that `sentence` has too. */
 export function countSharedCommonTerms(claim: Sentence, sentence: Sentence): number {

@@ -8,7 +8,7 @@ export interface Quantity extends Amount {
 }
 
 function readNounPhrase(tokens: Token[], offset: number): Token[] {
-  const followingTokens = tokens.filter(({ start }) => start >= offset);
+  const followingTokens = tokens.filter(({ start, text }) => start >= offset && !(start === offset && text === '-'));
   const nounTokens: Token[] = [];
   for (const token of followingTokens) {
     const isModifier = token.partOfSpeech === 'ADJ' || token.partOfSpeech === 'PROPN';

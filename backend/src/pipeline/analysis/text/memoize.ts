@@ -1,11 +1,16 @@
 /** Caches the result of `compute` for as long as its argument is reachable. */
-export function memoize<Key extends object, Value extends object | string | number>(
-  compute: (key: Key) => Value,
-): (key: Key) => Value {
+export function memoize<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const valueByKey = new WeakMap<Key, Value>();
   return (key) => {
-    const value = valueByKey.get(key) ?? compute(key);
-    valueByKey.set(key, value);
-    return value;
+    if (!valueByKey.has(key)) valueByKey.set(key, compute(key));
+    return valueByKey.get(key) as Value;
   };
+}
+
+/** Like `memoize`, for a function of two arguments. */
+export function memoizePair<First extends object, Second extends object, Value>(
+  compute: (first: First, second: Second) => Value,
+): (first: First, second: Second) => Value {
+  const getMemoized = memoize((first: First) => memoize((second: Second) => compute(first, second)));
+  return (first, second) => getMemoized(first)(second);
 }

@@ -106,6 +106,11 @@ export function parseArticle(source: SourceArticle): ParsedArticle {
   return article;
 }
 
-export function hasQuotation({ text, start, paragraph }: ArticleSentence): boolean {
-  return paragraph.quotations.some((range) => range.start >= start && range.start < start + text.length);
+/** Returns the ranges, in its paragraph, of the quotations that open in `sentence`. */
+export function listQuotationRanges({ text, start, paragraph }: ArticleSentence): TextRange[] {
+  return paragraph.quotations.filter((range) => range.start >= start && range.start < start + text.length);
+}
+
+export function hasQuotation(sentence: ArticleSentence): boolean {
+  return listQuotationRanges(sentence).length > 0;
 }

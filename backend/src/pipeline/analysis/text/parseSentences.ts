@@ -9,6 +9,8 @@ const { its } = nlp;
 const ABBREVIATION_PATTERN =
   /(?:(?:^|[ -])[A-Z]|\b(?:Mrs?|Ms|Dr|Prof|Sens?|Reps?|Govs?|Gen|Lt|Col|Maj|Sgt|Capt|Adm|Rev|St|Mt|No|vs?|Jan|Feb|Aug|Sept?|Oct|Nov|Dec))\. $/;
 const MAX_ABBREVIATION_LENGTH = 8;
+/** Several later steps take quadratic time in the length of a sentence. */
+const MAX_SENTENCE_TOKEN_COUNT = 200;
 /** The tokenizer takes quadratic time on a long run without a space. */
 const OVERLONG_WORD_PATTERN = /(?<!\S)\S{100,}/g;
 /** The tokenizer remembers new words, so whether it splits off a possessive would depend on what it has read before. */
@@ -31,6 +33,9 @@ export interface Sentence {
 }
 
 export const isNoun = ({ partOfSpeech }: Token) => partOfSpeech === 'NOUN' || partOfSpeech === 'PROPN';
+/** The first word of a sentence is capitalized in any case, and a weekday has no term. */
+export const isName = ({ partOfSpeech, term }: Token, index: number) =>
+  index > 0 && partOfSpeech === 'PROPN' && term !== null;
 export const isVerb = ({ partOfSpeech }: Token) => partOfSpeech === 'VERB' || partOfSpeech === 'AUX';
 
 export function normalizeWhitespace(text: string): string {
@@ -82,14 +87,22 @@ function tagParagraph(paragraph: string): { tokens: Token[]; sentenceStartIndexe
   return { tokens, sentenceStartIndexes: spans.map(([startIndex = 0]) => startIndex) };
 }
 
+function splitOverlongSentence(tokens: Token[]): Token[][] {
+  return Array.from({ length: Math.ceil(tokens.length / MAX_SENTENCE_TOKEN_COUNT) }, (_, index) =>
+    tokens.slice(index * MAX_SENTENCE_TOKEN_COUNT, (index + 1) * MAX_SENTENCE_TOKEN_COUNT),
+  );
+}
+
 /** Splits `paragraph`, whose whitespace must be normalized, into sentences of tagged tokens. */
 export function parseSentences(paragraph: string): Sentence[] {
   const { tokens, sentenceStartIndexes } = tagParagraph(paragraph);
   const startIndexes = sentenceStartIndexes.filter(
     (index) => index === 0 || isSentenceStart(paragraph, tokens[index]?.start ?? 0),
   );
-  return startIndexes.map((startIndex, index) =>
-    createSentence(paragraph, tokens.slice(startIndex, startIndexes[index + 1])),
+  return startIndexes.flatMap((startIndex, index) =>
+    splitOverlongSentence(tokens.slice(startIndex, startIndexes[index + 1])).map((part) =>
+      createSentence(paragraph, part),
+    ),
   );
 }
 

@@ -12,6 +12,11 @@ export function findQuotations(paragraph: string): TextRange[] {
   }));
 }
 
+/** Removes the closing comma or full stop, which belongs to the reporter's sentence. */
+export function trimQuote(text: string): string {
+  return text.trim().replace(/(?<!\.)[.,]$/, '');
+}
+
 /** Replaces typographic quotation marks and dashes with ASCII ones, keeping every offset. */
 export function foldPunctuation(text: string): string {
   return text.replace(/[“”]/g, '"').replace(/[‘’]/g, "'").replace(/[–—]/g, '-');

@@ -1,8 +1,8 @@
-/** Words that news reports use for one idea. A word belongs to one group; inflections are found by stemming. */
+/** Words that news reports use for one idea. A stem belongs to one group; inflections are found by stemming. */
 export const SYNONYM_GROUPS = [
   // Speech
   'accuse accusation allege allegation blame',
-  'criticize criticise criticism critic slam condemn denounce rebuke decry blast assail lambaste berate chide',
+  'criticize criticise criticism critic slam condemn denounce rebuke decry blast lambaste berate chide',
   'praise hail applaud laud commend',
   'urge ask request demand appeal plea plead',
   'promise pledge vow',
@@ -21,10 +21,10 @@ export const SYNONYM_GROUPS = [
   'predict forecast expect anticipate',
   'believe belief think',
   'suggest indicate signal imply hint',
-  'recommend advise advice guidance guideline',
+  'recommend advice guidance guideline',
   'false untrue baseless unfounded incorrect',
   // Government and law
-  'lawmaker legislator congressman congresswoman mp mps rep.',
+  'lawmaker congressman congresswoman mp mps rep.',
   'senate senator sen.',
   'congress congressional',
   'parliament parliamentary',
@@ -34,7 +34,6 @@ export const SYNONYM_GROUPS = [
   'republican gop',
   'democrat democratic dem',
   'bill legislation legislative',
-  'rule regulation',
   'regulator watchdog',
   'committee panel subcommittee',
   'approve approval pass passage ratify adopt enact',
@@ -71,7 +70,7 @@ export const SYNONYM_GROUPS = [
   'police officer cop',
   'penalty punish punishment penalize penalise',
   'spokesman spokeswoman spokesperson',
-  'adviser advisor aide',
+  'adviser advisor',
   'chief boss ceo',
   'chair chairman chairwoman',
   'migrant immigrant immigration migration',
@@ -84,7 +83,7 @@ export const SYNONYM_GROUPS = [
   'hospital hospitalize hospitalise hospitalization',
   'attack assault raid',
   'shoot shooting gunfire gunshot',
-  'gunman shooter attacker assailant',
+  'gunman shooter assailant',
   'gun firearm handgun rifle pistol',
   'explode explosion detonate',
   'troop soldier military army',
@@ -132,9 +131,8 @@ export const SYNONYM_GROUPS = [
   'fall drop decline decrease plunge slump tumble shrink sink',
   'cut reduce reduction lower slash trim',
   // Science and health
-  'study research',
   'scientist researcher',
-  'doctor physician medic',
+  'doctor physician',
   'drug medicine medication',
   'vaccine vaccinate vaccination jab immunize immunise',
   'disease illness sick ill sickness',

@@ -15,11 +15,17 @@ const MAX_HIGHLIGHT_GAP_TOKEN_COUNT = 2;
 const getFoldedText = memoize(({ sentences }: ParsedArticle) =>
   foldPunctuation(sentences.map(({ text }) => text).join(' ')),
 );
-const getWords = memoize((article: ParsedArticle) => new Set(splitSearchWords(getFoldedText(article))));
+const getSentenceWords = memoize(({ text }: Sentence) => new Set(splitSearchWords(text)));
 
 /** True when each word of `text` is a word of `article`, in any case. */
 export function hasEveryWord(article: ParsedArticle, text: string): boolean {
-  return splitSearchWords(text).every((word) => getWords(article).has(word));
+  return splitSearchWords(text).every((word) => hasWordsTogether(article, [word]));
+}
+
+/** True when one sentence of `article` has all of `words`, in any case. */
+export function hasWordsTogether({ sentences }: ParsedArticle, words: string[]): boolean {
+  const searchWords = words.flatMap(splitSearchWords);
+  return sentences.some((sentence) => searchWords.every((word) => getSentenceWords(sentence).has(word)));
 }
 
 /** Returns the sentences of `article` that contain `text`, ignoring only the style of whitespace and punctuation. */

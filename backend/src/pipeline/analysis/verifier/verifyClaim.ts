@@ -4,14 +4,14 @@ import { findAmounts } from '../text/amounts';
 import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
 import { computeTermShare, parseClaim, type Sentence } from '../text/parseSentences';
 import type { ParsedStory } from '../text/parseStory';
-import { findQuotations } from '../text/quotations';
-import { hasEveryWord, locatePassages, locateText, MAX_PASSAGE_LENGTH } from './passages';
+import { findNames, getNameSearchOffset } from '../text/people';
+import { findQuotations, trimQuote } from '../text/quotations';
+import { hasEveryWord, hasWordsTogether, locatePassages, locateText, MAX_PASSAGE_LENGTH } from './passages';
 
 const MIN_SUPPORTED_TERM_SHARE = 0.5;
 const NEGATION_PATTERN = /^(?:not|no|never|none|nobody|nothing|neither|nor|without)$/;
 
-/** True when every name in `sentence` is a word of one of `articles`. */
-export function hasOnlyKnownNames(sentence: Sentence, articles: ParsedArticle[]): boolean {
+function hasOnlyKnownCapitalizedWords(sentence: Sentence, articles: ParsedArticle[]): boolean {
   return sentence.tokens.every(({ text, start, term, partOfSpeech }, index) => {
     // The "B" of "$10B" is no name.
     if (!/^\p{Lu}/u.test(text) || /\d/.test(sentence.text.charAt(start - 1))) return true;
@@ -19,8 +19,21 @@ export function hasOnlyKnownNames(sentence: Sentence, articles: ParsedArticle[])
     const isCommonWord = index === 0 && partOfSpeech !== 'PROPN';
     if (isCommonWord && (term === null || articles.some((article) => article.sentenceIndexesByTerm.has(term))))
       return true;
-    return articles.some((article) => hasEveryWord(article, text));
+    // The tokenizer splits "G7" in two.
+    const word = /^[\p{L}\d]+/u.exec(sentence.text.slice(start))?.[0] ?? '';
+    return articles.some((article) => hasEveryWord(article, word.length > text.length ? word : text));
   });
+}
+
+/** True when `articles` have every name in `sentence`. One person's first name with another's surname is unknown. */
+export function hasOnlyKnownNames(sentence: Sentence, articles: ParsedArticle[]): boolean {
+  const offset = getNameSearchOffset(sentence);
+  return (
+    hasOnlyKnownCapitalizedWords(sentence, articles) &&
+    findNames(sentence.text.slice(offset)).every(({ text }) =>
+      articles.some((article) => hasWordsTogether(article, text.split(' ').slice(-2))),
+    )
+  );
 }
 
 export function hasOnlyKnownAmounts({ text }: Sentence, passages: Sentence[]): boolean {
@@ -32,7 +45,7 @@ export function hasOnlyKnownAmounts({ text }: Sentence, passages: Sentence[]): b
 
 function hasOnlyKnownQuotations({ text }: Sentence, articles: ParsedArticle[]): boolean {
   return findQuotations(text).every(({ start, end }) => {
-    const quotation = text.slice(start, end).replace(/[.,]$/, '');
+    const quotation = trimQuote(text.slice(start, end));
     return articles.some((article) => locateText(article, quotation).length > 0);
   });
 }
@@ -44,10 +57,15 @@ function listNegatedTerms({ tokens }: Sentence): string[] {
   );
 }
 
+/** False when a term that both use is negated in only one, or when only `sentence` has a negation. */
 function hasSamePolarity(sentence: Sentence, passages: Sentence[]): boolean {
-  const negatedTerms = passages.flatMap(listNegatedTerms);
-  if (listNegatedTerms(sentence).length > 0) return negatedTerms.length > 0;
-  return !negatedTerms.some((term) => sentence.terms.has(term));
+  const claimedTerms = listNegatedTerms(sentence);
+  const citedTerms = passages.flatMap(listNegatedTerms);
+  if (claimedTerms.length > 0 && citedTerms.length === 0) return false;
+  const isShared = (term: string) => sentence.terms.has(term) && passages.some(({ terms }) => terms.has(term));
+  return [...claimedTerms, ...citedTerms]
+    .filter(isShared)
+    .every((term) => claimedTerms.includes(term) && citedTerms.includes(term));
 }
 
 export interface VerifiedClaim extends Claim {
@@ -65,6 +83,9 @@ export function verifyClaim(draft: DraftClaim, story: ParsedStory): VerifiedClai
     .sort((first, second) => computeTermShare(sentence, second.terms) - computeTermShare(sentence, first.terms));
   const [origin] = citedSentences;
   if (!origin) return null;
+
+  const isVerbatim = citedSentences.some(({ text }) => text === sentence.text);
+  if (isVerbatim) return { sentence, origin, citedSentences };
 
   const articles = [...new Set(citedSentences.map(({ article }) => article))];
   const isSupported =

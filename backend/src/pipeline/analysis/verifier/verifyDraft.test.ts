@@ -22,7 +22,7 @@ const createClaim = (text: string, passage = text, articleId = 'herald') => ({
   passages: [{ articleId, text: passage }],
 });
 
-function verifyFrame(overrides: Partial<DraftFrame>) {
+function verifyFrame(overrides: Partial<DraftFrame>, articles = ARTICLES) {
   const frame: DraftFrame = {
     articleId: 'herald',
     quote: null,
@@ -31,7 +31,7 @@ function verifyFrame(overrides: Partial<DraftFrame>) {
     framingPhrases: [],
     isOpinion: false,
   };
-  return verify({ frames: [{ ...frame, ...overrides }] }).frames[0];
+  return verify({ frames: [{ ...frame, ...overrides }] }, articles).frames[0];
 }
 
 describe('sentences', () => {
@@ -51,6 +51,10 @@ describe('sentences', () => {
       name: 'a removed negation',
       claim: createClaim('Marsh has been interviewed.', 'He has not been interviewed.', 'gazette'),
     },
+    {
+      name: 'a name made of two other names',
+      claim: createClaim('Lifeboats took Nora Inverlow and 212 passengers from the ferry.', FERRY_RESCUE),
+    },
     { name: 'another currency', claim: createClaim(FERRY_RADAR.replace('$', '€'), FERRY_RADAR) },
     {
       name: 'an invented quotation',
@@ -58,6 +62,18 @@ describe('sentences', () => {
     },
   ])('drops a sentence with $name', ({ claim }) => {
     expect(verify({ summary: [claim] }).summary).toEqual([]);
+  });
+
+  it('drops a sentence that moves a negation', () => {
+    const passage = 'The ferry failed its inspection and did not sail.';
+    const claim = createClaim('The ferry did not fail its inspection.', passage);
+    expect(verify({ summary: [claim] }, [createSourceArticle('herald', [passage])]).summary).toEqual([]);
+  });
+
+  it('keeps a name that mixes letters and digits', () => {
+    const passage = 'However, the G7 will pay for a new ferry.';
+    const claim = createClaim('The G7 will pay for a new ferry.', passage);
+    expect(verify({ summary: [claim] }, [createSourceArticle('herald', [passage])]).summary).toHaveLength(1);
   });
 
   it('takes at most three sentences from one article', () => {
@@ -88,6 +104,18 @@ describe('frames', () => {
       quote: QUOTE,
       speaker: 'Nora Quill, passenger',
     });
+  });
+
+  it('widens a fragment of a quote to its whole sentence', () => {
+    const article = createSourceArticle('herald', [
+      '“It was dark. Nobody thinks the ferry was unsafe,” said Ivo Marsh.',
+    ]);
+    expect(verifyFrame({ quote: 'the ferry was unsafe' }, [article])?.quote).toBe('Nobody thinks the ferry was unsafe');
+  });
+
+  it('drops a speaker when the text attributes the quote to someone else', () => {
+    const article = createSourceArticle('herald', ['Ivo Marsh was at the helm.', `“${QUOTE},” said Nora Quill.`]);
+    expect(verifyFrame({ quote: QUOTE, speaker: 'Ivo Marsh' }, [article])?.speaker).toBeNull();
   });
 
   it('drops the outlet’s own words offered as a quote', () => {

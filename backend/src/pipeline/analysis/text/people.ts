@@ -1,12 +1,15 @@
-import { memoize } from '../text/memoize';
-import type { ParsedArticle } from '../text/parseArticle';
+import { memoize } from './memoize';
+import type { ParsedArticle } from './parseArticle';
+import type { Sentence } from './parseSentences';
 
 export const SPEECH_VERB = `(?:said|says|told|tells|added|adds|wrote|writes|tweeted|posted|stated|explained|warned|argued|noted|continued|declared|insisted|replied|responded|asked|recalled|announced|testified|claimed)`;
 
 const HONORIFIC = String.raw`(?:Mrs?|Ms|Dr|Prof|Sir|Dame)\.?`;
-const TITLE = String.raw`(?:${HONORIFIC}|(?:Sen|Rep|Gov|Gen|Lt|Col|Sgt|Capt|Adm|Rev)\.?|President|Minister|Secretary|Senator|Representative|Governor|Leader|Speaker|Chair(?:man|woman)?|Director|General|Judge|Justice|Mayor|Chief|Chancellor|Commissioner|Ambassador|Counsel|Attorney|Sheriff|Professor|Officer|Executive|CEO)`;
+const ABBREVIATED_TITLE = '(?:Mrs?|Ms|Dr|Prof|Sen|Rep|Gov|Gen|Lt|Col|Sgt|Capt|Adm|Rev)';
+const TITLE = String.raw`(?:${ABBREVIATED_TITLE}\.?|Sir|Dame|President|Minister|Secretary|Senator|Representative|Governor|Leader|Speaker|Chair(?:man|woman)?|Director|General|Judge|Justice|Mayor|Chief|Chancellor|Commissioner|Ambassador|Counsel|Attorney|Sheriff|Professor|Officer|Executive|CEO)`;
 const WEEKDAY = '(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day';
-const NAME_WORD = String.raw`(?!(?:${WEEKDAY}|The|A|An|But|And|In|On|As|When|While|If|After|He|She|They|It|I|We)\b)(?:(?:\p{Lu}\.)+|${TITLE}(?!\p{L})|(?:al-)?\p{Lu}(?:[\p{L}-]|['’](?!s\b)(?=\p{L}))*)`;
+// No word may match two of the alternatives, or a long run of them would backtrack exponentially.
+const NAME_WORD = String.raw`(?!(?:${WEEKDAY}|The|A|An|But|And|In|On|As|When|While|If|After|He|She|They|It|I|We)\b)(?:(?:\p{Lu}\.)+|${ABBREVIATED_TITLE}\.|(?:al-)?\p{Lu}(?:[\p{L}\d-]|['’](?!s\b)(?=\p{L}))*)`;
 /** Capitalized words in a row, such as "Prime Minister Ana de Souza". */
 export const NAME = String.raw`${NAME_WORD}(?: (?:(?:van|von|der|de|da|del|bin|al|of(?= (?:State|Defen[cs]e|Staff) \p{Lu})) )*${NAME_WORD})*`;
 const ROLE_NOUN = String.raw`(?:CEO|chief|head|chair\w*|(?:co-?)?founder|president|minister|secretary|director|professor|spokes\w+|manager|officer|leader|partner|owner|author|editor|adviser|counsel|fellow|\w+ist|analyst)`;
@@ -22,7 +25,13 @@ const SPEECH_AFTER_PATTERN = new RegExp(
 );
 const SPEECH_BEFORE_PATTERN = /[”"’'] (?:said|says) $/;
 /** After such a word a title is complete; after "former" or "Canada's" it is not. */
-const TITLE_BOUNDARY_PATTERN = /(?:^|[.,:”"] |\b(?:said|says|and|but|that|by|with|to|from|after|when|as) )$/i;
+const TITLE_BOUNDARY_PATTERN =
+  /(?:^|[.,:”"] |\b(?:said|says|(?<!\b\p{Lu}\p{Ll}+ )and|but|that|by|with|to|from|after|when|as|But|And|After|When|As) )$/u;
+/** In "Commissioner for Energy Ana Ruiz", the capitalized words start with the end of the title. */
+const UNFINISHED_TITLE_PATTERN =
+  /\b(?:commissioner|director|envoy|member|minister|rapporteur|representative|secretary|state) (?:of|for|on) $/i;
+/** "Senate Republicans" is not the full name of "Republicans". */
+const PARTY_MEMBERS_PATTERN = /^(?:Republican|Democrat|Conservative|Liberal)s$/;
 const MAX_NAME_WORD_COUNT = 4;
 const MAX_ROLE_LENGTH = 70;
 
@@ -33,6 +42,8 @@ export interface Person {
   titledName: string;
   /** Such as "a safety inspector". */
   role: string | null;
+  /** False when the article uses the last word alone first, as it does for a company in a longer name. */
+  isNamedInFullFirst: boolean;
 }
 
 interface NameMention {
@@ -66,17 +77,26 @@ export function findNames(text: string): NameMention[] {
   });
 }
 
+/** A sentence's first word is capitalized whether or not it belongs to a name, so it is skipped unless it is one. */
+export function getNameSearchOffset({ tokens: [first] }: Sentence): number {
+  return !first || first.partOfSpeech === 'PROPN' ? 0 : first.end;
+}
+
+function removeTitles(text: string, textBefore: string): string {
+  const name = text.replace(TITLES_PATTERN, '');
+  return name === text && UNFINISHED_TITLE_PATTERN.test(textBefore) ? name.split(' ').slice(-2).join(' ') : name;
+}
+
 function indexPeople(article: ParsedArticle): Map<string, Person | null> {
   const mentions = article.prose
-    .flatMap(({ text, tokens }) => {
-      // A sentence's first word is capitalized whether or not it belongs to a name.
-      const offset = tokens[0]?.partOfSpeech === 'PROPN' ? 0 : (tokens[0]?.end ?? 0);
-      return findNames(text.slice(offset)).map((mention) => ({
-        ...mention,
-        name: mention.text.replace(TITLES_PATTERN, ''),
-        textBefore: text.slice(0, offset + mention.start),
-        textAfter: text.slice(offset + mention.start + mention.text.length),
-      }));
+    .flatMap((sentence) => {
+      const { text } = sentence;
+      const offset = getNameSearchOffset(sentence);
+      return findNames(text.slice(offset)).map((mention) => {
+        const textBefore = text.slice(0, offset + mention.start);
+        const textAfter = text.slice(offset + mention.start + mention.text.length);
+        return { ...mention, name: removeTitles(mention.text, textBefore), textBefore, textAfter };
+      });
     })
     .filter(({ textBefore }) => !/\bthe $/i.test(textBefore));
   const surnames = mentions
@@ -84,7 +104,8 @@ function indexPeople(article: ParsedArticle): Map<string, Person | null> {
       ({ text, name, textBefore, textAfter }) =>
         name !== text || SPEECH_BEFORE_PATTERN.test(textBefore) || SPEECH_AFTER_PATTERN.test(textAfter),
     )
-    .map(({ surname }) => surname);
+    .map(({ surname }) => surname)
+    .filter((surname) => !PARTY_MEMBERS_PATTERN.test(surname));
 
   const personBySurname = new Map<string, Person | null>();
   for (const surname of new Set(surnames)) {
@@ -99,7 +120,12 @@ function indexPeople(article: ParsedArticle): Map<string, Person | null> {
       continue;
     }
     const { name, role, text, textBefore } = first;
-    personBySurname.set(surname, { name, role, titledName: TITLE_BOUNDARY_PATTERN.test(textBefore) ? text : name });
+    personBySurname.set(surname, {
+      name,
+      role,
+      titledName: TITLE_BOUNDARY_PATTERN.test(textBefore) ? text : name,
+      isNamedInFullFirst: mentions.find((mention) => mention.surname === surname)?.isSurnameOnly === false,
+    });
   }
   return personBySurname;
 }

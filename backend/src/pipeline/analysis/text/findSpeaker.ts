@@ -1,5 +1,5 @@
 import type { TextRange } from '@elsesaid/domain';
-import type { ArticleSentence, Paragraph, ParsedArticle } from '../text/parseArticle';
+import type { Paragraph, ParsedArticle } from './parseArticle';
 import { APPOSITIVE, findNames, findPerson, NAME, type Person, SPEECH_VERB } from './people';
 
 const SOURCE_NOUN = String.raw`(?:spokes(?:man|woman|person)|officials?|company|agency|ministry|department|office|authority|group|board|bank|police|court|union|regulator|researchers|authors|resident|witness|president|minister|senator|governor|judge|lawyer)`;
@@ -22,6 +22,8 @@ const PRECEDING_ATTRIBUTION_PATTERN = new RegExp(
   String.raw`^(?:(?:In|On|At|Speaking|But) [^,]{1,80}, |But )?${SUBJECT}${PARTY_OR_ROLE} (?:later |also |had |has )?${SPEECH_VERB}(?: (?!that|he |she )[\p{L} ]{1,40})?[:,] [“"‘']$`,
   'u',
 );
+/** Text up to an opening quotation mark, whose only full stops are its last and those of abbreviations. */
+const SINGLE_SENTENCE_END_PATTERN = /^(?:[^.]|(?<=\b\p{Lu}\w{0,2})\.)*\. .$/u;
 const MAX_ANTECEDENT_DISTANCE = 2;
 
 function describePerson({ name, titledName, role }: Person): string {
@@ -65,15 +67,14 @@ function readAttribution(article: ParsedArticle, paragraph: Paragraph, range: Te
   return person ? describePerson(person) : (name ?? null);
 }
 
-/** Returns who speaks the quotation at `range` of the paragraph of `sentence`, when the text makes that certain. */
-export function findSpeaker({ article, paragraph }: ArticleSentence, range: TextRange): string | null {
+/** Returns who speaks the quotation at `range` of `paragraph`, when the text makes that certain. */
+export function findSpeaker(article: ParsedArticle, paragraph: Paragraph, range: TextRange): string | null {
   const speaker = readAttribution(article, paragraph, range);
   if (speaker !== undefined) return speaker;
 
   // In `“One,” Okoro said. “Two.”` the second quotation continues the first.
   const previousRange = paragraph.quotations[paragraph.quotations.indexOf(range) - 1];
   const isContinuation =
-    previousRange &&
-    /^[^.]*(?:\b\p{Lu}\w{0,2}\.[^.]*)*\. .$/u.test(paragraph.text.slice(previousRange.end, range.start));
+    previousRange && SINGLE_SENTENCE_END_PATTERN.test(paragraph.text.slice(previousRange.end, range.start));
   return isContinuation ? (readAttribution(article, paragraph, previousRange) ?? null) : null;
 }
