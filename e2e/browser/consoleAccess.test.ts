@@ -1,8 +1,8 @@
 import { afterAll, expect, it } from 'vitest';
 import { createConsoleApi } from '../../backend/src/routes/console/createConsoleApi';
 import { revokeEditorRole } from '../../backend/src/services/editors/editorRole';
-import { launchBrowser, openPage } from '../support/browser';
-import { clickButton, CONSOLE_URL, openConsole, services } from '../support/console';
+import { launchBrowser } from '../support/browser';
+import { clickButton, CONSOLE_URL, openBlankPage, openConsole, services } from '../support/console';
 import { listAxeViolations } from '../support/listAxeViolations';
 import { createLogin, findStory, listDocuments, readSignInCode } from '../support/testStack';
 
@@ -18,7 +18,7 @@ async function submitSignIn(scope, email) {
 }
 
 it('signs an editor in with an e-mailed code, and out again', async () => {
-  const page = await openPage(browser);
+  const page = await openBlankPage(browser);
   await page.goto(CONSOLE_URL);
   await page.getByLabel('E-mail address').waitFor();
   expect(await listAxeViolations(page)).toEqual([]);
@@ -30,7 +30,7 @@ it('signs an editor in with an e-mailed code, and out again', async () => {
 });
 
 it('gives a reader with a valid code no session', async () => {
-  const page = await openPage(browser);
+  const page = await openBlankPage(browser);
   await page.goto(`${CONSOLE_URL}/topics`);
   await submitSignIn(page, (await createLogin('reader')).email);
   await page.getByText('This account isn’t an editor').waitFor();
@@ -71,6 +71,16 @@ it('keeps unsaved edits while an expired session is renewed', async () => {
   await submitSignIn(signInDialog, login.email);
   await signInDialog.waitFor({ state: 'detached' });
   expect(await page.getByLabel('Name', { exact: true }).inputValue()).toBe('Harbour dredging');
+});
+
+it('recovers from a render error with a reload', async () => {
+  const { page } = await openConsole(browser, '/audit-log');
+  await page.route('**/api/topics', (route) => route.fulfill({ json: [{ id: 'malformed' }] }), { times: 1 });
+  await page.getByRole('link', { name: 'Topics' }).click();
+  await page.getByText('This page stopped working').waitFor();
+  await clickButton(page, 'Reload');
+  await page.getByRole('table', { name: 'Topics' }).waitFor();
+  expect(await page.getByText('This page stopped working').count()).toBe(0);
 });
 
 it('sends a content security policy that allows only its own scripts', async () => {

@@ -41,6 +41,15 @@ it('switches on full text for one outlet', async () => {
   expect(await readDocument(`outlets/${id}`)).toMatchObject({ isFullTextAllowed: true, isPaused: true });
 });
 
+it('keeps another editor’s switch when an outlet is renamed', async () => {
+  const { page, id } = await openOutlet();
+  await clickButton(page, `Edit ${id}`);
+  await page.getByLabel('Name', { exact: true }).fill(`${id} Post`);
+  await writeDocuments({ [`outlets/${id}`]: { isFullTextAllowed: true } });
+  await confirmDialog(page, 'Save');
+  expect(await readDocument(`outlets/${id}`)).toMatchObject({ name: `${id} Post`, isFullTextAllowed: true });
+});
+
 it('saves aliases typed with commas, line breaks and repeats as a clean list', async () => {
   const id = createUniqueId('topic');
   const topic = { id, name: id, category: 'world', aliases: [id], recentStoryCount: 0, countedAt: 0 };

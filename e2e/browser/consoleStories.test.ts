@@ -6,6 +6,7 @@ import { launchBrowser } from '../support/browser';
 import {
   clickButton,
   confirmDialog,
+  CONSOLE_URL,
   createAnalysedStory,
   createFlaggedStory,
   createStory,
@@ -40,6 +41,20 @@ it('shows a reader’s report as text until it is resolved', async () => {
   await clickButton(page, 'Resolve');
   await page.getByText('Marked as resolved').waitFor();
   expect(await findQueueLink(page, story).count()).toBe(0);
+});
+
+it('asks before an emptied queue discards unsaved edits', async () => {
+  const story = await createStory();
+  const { page } = await openConsole(browser, '/audit-log');
+  // A due analysis makes the page poll the queue.
+  const queue = { items: [{ story, reports: [], isAnalysisDue: true }], isTruncated: false };
+  await page.route('**/api/review', (route) => route.fulfill({ json: queue }));
+  await page.goto(`${CONSOLE_URL}/review`);
+  await clickButton(page, 'Edit');
+  await page.getByLabel('Headline').fill('Half a headline');
+  queue.items = [];
+  await clickButton(page, 'Keep editing');
+  expect(await page.getByLabel('Headline').inputValue()).toBe('Half a headline');
 });
 
 it('merges a story so that a save of it leads to the other', async () => {

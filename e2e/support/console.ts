@@ -9,7 +9,6 @@ import { resolveStory } from '../../backend/src/services/stories/resolveStory';
 import { SESSION_COOKIE_NAME } from '../../backend/src/routes/console/sessionRoutes';
 import { createPendingArticles, storeClusteredStory } from '../../backend/test/storeClusteredStory';
 import { createDevServerServices } from '../../dev/server/createDevServerServices';
-import { openPage } from './browser';
 import { address, createLogin, createUniqueId } from './testStack';
 
 export const CONSOLE_URL = `${address.functionsUrl}/console`;
@@ -17,11 +16,21 @@ export const CONSOLE_URL = `${address.functionsUrl}/console`;
 /** The stack's services. Tasks are dropped, so that a story is analysed only when a test asks. */
 export const services = { ...createDevServerServices(address), taskQueue: { enqueue: async () => {} } };
 
+/** A signed-out page. It intercepts no request, because that would disable the browser's cache. */
+export async function openBlankPage(browser) {
+  const page = await browser.newPage({
+    viewport: { width: 1280, height: 900 },
+    reducedMotion: 'reduce',
+    // The server's per-client rate limits count each page as a client of its own.
+    extraHTTPHeaders: { 'X-Forwarded-For': createUniqueId('client') },
+  });
+  onTestFinished(() => page.close());
+  return page;
+}
+
 /** Opens `path` with the session cookie of a new account. */
 export async function openConsole(browser, path, role = 'editor') {
-  const login = await createLogin(role);
-  const page = await openPage(browser, { viewport: { width: 1280, height: 900 } });
-  onTestFinished(() => page.context().close());
+  const [login, page] = await Promise.all([createLogin(role), openBlankPage(browser)]);
   const value = await createSessionCookie(services, login.userId);
   await page.context().addCookies([{ name: SESSION_COOKIE_NAME, value, url: `${CONSOLE_URL}/` }]);
   await page.goto(`${CONSOLE_URL}${path}`);

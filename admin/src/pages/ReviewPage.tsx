@@ -15,9 +15,10 @@ export function ReviewPage() {
     <Page title="Review queue" description="Flagged stories and readers’ reports, the widest-covered first.">
       <QueryView query={useReviewQueue()}>
         {(queue) => {
-          // When the open story leaves the queue, the first of the rest takes its place.
-          const selectedItem = queue.items.find(({ story }) => story.id === storyId) ?? queue.items[0];
-          if (!selectedItem) {
+          // When the open story leaves the queue, a navigation replaces it, which unsaved edits can block.
+          const selectedId = (queue.items.find(({ story }) => story.id === storyId) ?? queue.items[0])?.story.id;
+          const openId = storyId ?? selectedId;
+          if (!openId) {
             return (
               <Card isFlush>
                 <EmptyState
@@ -29,13 +30,12 @@ export function ReviewPage() {
               </Card>
             );
           }
-          const selectedId = selectedItem.story.id;
           return (
             <div className="flex items-start gap-4">
               {/* The URL pins the story, so that a new arrival cannot replace it while the editor works on it. */}
-              {selectedId !== storyId && <Navigate to={`/review/${selectedId}`} replace />}
-              <ReviewList queue={queue} selectedId={selectedId} />
-              <StoryWorkspace storyId={storyId ?? selectedId} />
+              {selectedId !== storyId && <Navigate to={`/review/${selectedId ?? ''}`} replace />}
+              <ReviewList queue={queue} selectedId={openId} />
+              <StoryWorkspace storyId={openId} />
             </div>
           );
         }}

@@ -15,7 +15,7 @@ interface Confirmation {
   onConfirm: () => Promise<unknown>;
 }
 
-export function ConfirmDialog({ onClose, ...confirmation }: Confirmation & { onClose: () => void }) {
+function ConfirmDialog({ onClose, ...confirmation }: Confirmation & { onClose: () => void }) {
   const { title, excerpt, message, confirmLabel, confirmVariant = 'danger', onConfirm } = confirmation;
   const { mutate, isPending, error } = useMutation({ mutationFn: onConfirm, onSuccess: onClose });
   return (
