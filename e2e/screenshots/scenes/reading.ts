@@ -143,7 +143,7 @@ export const scenes = [
       await openStory(page, pendingStory, 'Analysis is on its way');
       await capture('story-pending');
       await page.route(ANALYSIS_URL, () => {});
-      await openStory(page, await storeStoryCopy(), 'independent report');
+      await openStory(page, await storeStoryCopy({ independentReportCount: 2 }), 'independent report');
       await capture('story-loading');
       await page.route(ANALYSIS_URL, (route) => route.abort());
       await openStory(page, await storeStoryCopy(), 'Couldn’t load the analysis');

@@ -21,7 +21,9 @@ export function StoryHeader({ story }: { story: Story }) {
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
         <Badge label={formatCount(story.sourceCount, 'source')} />
-        <Text variant="caption">{formatCount(story.independentReportCount, 'independent report')}</Text>
+        {story.independentReportCount < story.sourceCount && (
+          <Text variant="caption">{formatCount(story.independentReportCount, 'independent report')}</Text>
+        )}
         {story.correctedAt !== null && (
           <Badge tone="warning" icon="create-outline" label={`Corrected ${formatDayAndTime(story.correctedAt, now)}`} />
         )}
