@@ -21,6 +21,7 @@ describe('headline', () => {
     { name: 'a question', title: 'Did an ammonia leak evacuate Port Aldern docks?' },
     { name: 'an ornament', title: '★ Port Aldern docks evacuated in ammonia leak' },
     { name: 'a live page', title: 'Live: Port Aldern docks evacuated in ammonia leak' },
+    { name: 'an explainer', title: 'The impact of the ammonia leak evacuation on Port Aldern docks' },
   ])('passes over $name', ({ title }) => {
     expect(describeArticles([title, LEAK_TITLES[0], LEAK_TITLES[2]]).headline).toBeOneOf(LEAK_TITLES);
   });

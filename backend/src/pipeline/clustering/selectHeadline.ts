@@ -12,6 +12,7 @@ const UNSUITABLE_TITLE_PATTERNS = [
   /\blive(?: updates| blog|:)|[-–—] (?:live|video|as it happened)$/i,
   // Explainers, unmarked questions and first-person pieces.
   /^(?:How|Why|What|Who|Is|Are|Can|Could|Does|Should|Will|I|We)\b/,
+  /^The \w+ (?:of|behind) /i,
   /\b(?:what (?:to|we|you need to) know|here['’]s)\b/i,
 ];
 
