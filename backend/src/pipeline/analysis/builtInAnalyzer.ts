@@ -18,7 +18,7 @@ function draftAnalysis(articles: SourceArticle[]): AnalysisDraft {
   return {
     ...draftNarrative(summary, candidates, coreArticles),
     frames: draftFrames(story),
-    missingFacts: draftMissingFacts(summary[0], candidates, coreArticles, story),
+    missingFacts: draftMissingFacts(summary, candidates, coreArticles, story),
     figures,
   };
 }

@@ -33,13 +33,14 @@ function isElaboration({ sentence: first }: Candidate, { sentence: second }: Can
   return isAdjacent && computeTermShare(second, first.terms) >= MIN_ELABORATION_TERM_SHARE;
 }
 
-/** Returns the most important concrete statements that some outlet's full text lacks. `lead` opens the summary. */
+/** Returns the most important concrete statements that some outlet's full text lacks. */
 export function draftMissingFacts(
-  lead: Candidate | undefined,
+  summary: Candidate[],
   candidates: Candidate[],
   coreArticles: ParsedArticle[],
   story: ParsedStory,
 ): DraftMissingFact[] {
+  const [lead] = summary;
   if (!lead) return [];
   // An outlet that lacks even the main news wrote about something else, and owed its readers none of the details.
   const leadClaim = { sentence: lead.sentence, origin: lead.sentence };
@@ -51,7 +52,7 @@ export function draftMissingFacts(
   const selected = [lead];
   const facts: DraftMissingFact[] = [];
   let judgedCount = 0;
-  for (const candidate of rankFacts(candidates, coreArticles)) {
+  for (const candidate of rankFacts(candidates, coreArticles, summary)) {
     if (facts.length === MAX_MISSING_FACT_COUNT || judgedCount === MAX_JUDGED_CANDIDATE_COUNT) break;
     if (candidate.confirmations.length === 0 && facts.length >= MAX_COUNT_WITH_UNCONFIRMED_FACTS) continue;
     if (selected.some((other) => isRepetition(other, candidate) || isElaboration(other, candidate))) continue;

@@ -12,7 +12,9 @@ const MIN_DETAIL_SCORE = 0.07;
 const ASIDE_FACTOR = 0.6;
 const UNCONFIRMED_FACTOR = 0.7;
 const SUCCESSOR_FACTOR = 1.3;
+const SUCCESSOR_CLOSENESS = 0.5;
 const CLOSENESS_WEIGHT = 2;
+const UNKNOWN_REFERENCE_WEIGHT = 0.25;
 
 function isSuccessor(sentence: ArticleSentence, previous: ArticleSentence): boolean {
   return sentence.article === previous.article && sentence.index === previous.index + 1;
@@ -52,8 +54,13 @@ function selectFollowing(
     const versions = [sentence, ...confirmations];
     const prominence = versions.reduce((sum, version) => sum + getProminence(version), 0) / versions.length;
     const follows = paragraph.some((other) => versions.some((version) => isSuccessor(version, other.sentence)));
-    const closeness = computeTermShare(sentence, paragraphTerms) + (follows ? 0.5 : 0);
-    return prominence + importance + CLOSENESS_WEIGHT * closeness - countUnknownReferences(sentence, toldTerms) / 4;
+    const closeness = computeTermShare(sentence, paragraphTerms) + (follows ? SUCCESSOR_CLOSENESS : 0);
+    return (
+      prominence +
+      importance +
+      CLOSENESS_WEIGHT * closeness -
+      UNKNOWN_REFERENCE_WEIGHT * countUnknownReferences(sentence, toldTerms)
+    );
   });
 }
 

@@ -4,6 +4,7 @@ import { hasQuotation, type ParsedArticle } from '../text/parseArticle';
 import { countWords, isName, parseClaim, type Sentence } from '../text/parseSentences';
 import { type Candidate, getProminence } from './listCandidates';
 import { countUnknownReferences } from './references';
+import { collectTerms } from './selection';
 
 const MAX_FACT_WORD_COUNT = 42;
 const IDEAL_FACT_WORD_COUNT = 22;
@@ -72,8 +73,8 @@ function scoreFact({ sentence, confirmations, importance }: Candidate, subjectTe
 }
 
 /** Returns the candidates that state a concrete fact, the most important first. */
-export function rankFacts(candidates: Candidate[], articles: ParsedArticle[]): Candidate[] {
-  const subjectTerms = collectSubjectTerms(articles);
+export function rankFacts(candidates: Candidate[], articles: ParsedArticle[], summary: Candidate[]): Candidate[] {
+  const subjectTerms = new Set([...collectSubjectTerms(articles), ...collectTerms(summary)]);
   // When many reports lack a detail that one has far down, it is that report's aside, not the others' omission.
   const isAside = ({ sentence, confirmations }: Candidate) =>
     articles.length >= MIN_WIDE_STORY_ARTICLE_COUNT &&

@@ -11,6 +11,10 @@ const SUMMARIZING_NOUN_PATTERN =
   /^(?:move|step|news|comment|remark|statement|announcement|development|revelation|incident|episode|issue|matter|situation|idea|figure|number|change|action|effort|claim|response|result|rise|increase|fall|drop|decline|exchange|report|source|person|official|spokes\w+|group|pair|latter|observance)$/;
 const COMPARISON_PATTERN =
   /\b(?:Yesterday|similar|then(?!-)|later(?! this)|eventually|again|another|both(?!.* and )|instead(?! of)|the same(?!-))\b/;
+/** "There" before such a verb states existence, not a location. */
+const EXISTENTIAL_VERB_PATTERN = /^(?:be|have|will|would)$/;
+/** After a noun, such a word goes on to say which one is meant. */
+const SPECIFYING_WORD_PATTERN = /^(?:of|that|who|to|for|between|by|from)$/;
 const UNKNOWN_SUBJECT_COST = 2;
 const SUMMARIZING_SUBJECT_COST = 4;
 
@@ -56,8 +60,9 @@ function isDemonstrativeThat(tokens: Token[], index: number): boolean {
 export function isDangling(tokens: Token[], index: number, article: ParsedArticle): boolean {
   const word = tokens[index]?.text.toLowerCase() ?? '';
   const nextWord = tokens[index + 1]?.lemma ?? '';
-  if (word === 'there')
-    return tokens.slice(0, index).slice(-1).some(isNoun) && !/^(?:be|have|will|would)$/.test(nextWord);
+  const previousToken = tokens[index - 1];
+  const followsNoun = previousToken !== undefined && isNoun(previousToken);
+  if (word === 'there') return followsNoun && !EXISTENTIAL_VERB_PATTERN.test(nextWord);
   if (PRONOUN_PATTERN.test(word)) return !hasAntecedent(tokens, index, article);
   if (word === 'this') return !TIME_NOUN_PATTERN.test(nextWord);
   if (word === 'those') return !/^(?:who|with|in|of)$/.test(nextWord);
@@ -97,8 +102,7 @@ export function countUnknownReferences(sentence: ArticleSentence, knownTerms: Re
     const length = followingTokens.findIndex(({ partOfSpeech }) => !['NOUN', 'ADJ', 'PROPN'].includes(partOfSpeech));
     const phrase = followingTokens.slice(0, length);
     const noun = phrase.at(-1);
-    const isSpecified =
-      phrase.length > 1 || /^(?:of|that|who|to|for|between|by|from)$/.test(followingTokens[length]?.lemma ?? '');
+    const isSpecified = phrase.length > 1 || SPECIFYING_WORD_PATTERN.test(followingTokens[length]?.lemma ?? '');
     if (noun?.partOfSpeech !== 'NOUN' || isSpecified) return;
     const isSubject = index < verbIndex;
     if (isSubject && SUMMARIZING_NOUN_PATTERN.test(noun.lemma)) count += SUMMARIZING_SUBJECT_COST;

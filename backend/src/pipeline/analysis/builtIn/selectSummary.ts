@@ -15,6 +15,7 @@ const TRIED_LEAD_COUNT = 4;
 const OPENING_SENTENCE_COUNT = 12;
 /** Wording that every outlet uses counts far more than wording that some use. */
 const AGREEMENT_EXPONENT = 3;
+const IMPORTANCE_EXPONENT = 0.8;
 /** Added to a summary's length in its score, so that the shortest summary does not always win. */
 const TYPICAL_WORD_COUNT = 70;
 const SLANTED_LEAD_FACTOR = 0.6;
@@ -55,7 +56,7 @@ function weighAddition({ sentence, importance }: Candidate, summary: Candidate[]
     const pairWeight = weights.get(pair);
     if (pairWeight && !toldPairs.some((pairs) => pairs.has(pair))) weight += pairWeight ** AGREEMENT_EXPONENT;
   }
-  return weight * Math.sqrt(importance) * (hasQuotation(sentence) ? QUOTATION_FACTOR : 1);
+  return weight * importance ** IMPORTANCE_EXPONENT * (hasQuotation(sentence) ? QUOTATION_FACTOR : 1);
 }
 
 /** The summary opens best with an article's own first sentence, unless that article's headline is slanted. */

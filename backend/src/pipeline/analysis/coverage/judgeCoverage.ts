@@ -1,6 +1,8 @@
 import type { OutletCoverage } from '@elsesaid/domain';
+import type { SourceArticle } from '../analyzer';
+import { memoize } from '../text/memoize';
 import type { ArticleSentence, ParsedArticle } from '../text/parseArticle';
-import { computeTermShare } from '../text/parseSentences';
+import { computeTermShare, countWords } from '../text/parseSentences';
 import type { ParsedOutlet } from '../text/parseStory';
 import { checkClaim, type Claim } from './checkClaim';
 import { computeSimilarity } from './computeSimilarity';
@@ -14,6 +16,8 @@ const MIN_ALTERNATIVE_WORDING_SHARE = 0.4;
 
 export type Verdict =
   Exclude<OutletCoverage, { status: 'reported' }> | ({ status: 'reported'; outletId: string } & WordingMatch);
+
+const countBodyWords = memoize(({ body }: SourceArticle) => countWords(body ?? ''));
 
 /** Returns the closest sentence of any of `articles` that report `claim`, or null. */
 function findReport(claim: Claim, articles: ParsedArticle[]): WordingMatch | null {
@@ -56,7 +60,7 @@ function judgeNonReportingOutlet(
   if (laterNews.every((article) => computeSimilarity(article, claim.origin.article) < MIN_SAME_SUBJECT_SIMILARITY)) {
     return { status: 'unverified', outletId, reason: 'unsure' };
   }
-  const wordCount = articles.reduce((sum, article) => sum + article.wordCount, 0);
+  const wordCount = sources.reduce((sum, source) => sum + countBodyWords(source), 0);
   return { status: 'omitted', outletId, wordCount, readAt: Math.max(...sources.map(({ readAt }) => readAt)) };
 }
 

@@ -7,8 +7,6 @@ import { lacksKeyAmount } from './compareAmounts';
 const WEIGHT_BY_PART_OF_SPEECH: Partial<Record<PartOfSpeech, number>> = { VERB: 1.5, ADJ: 0.5, ADV: 0.5 };
 /** News sentences put their claim first and its background last. */
 const LAST_TERM_DISCOUNT = 0.5;
-/** A term that recurs throughout an article names its subject, not one claim. */
-const RECURRENCE_EXPONENT = 0.25;
 /** Added to a claim's total weight, because a few terms can match by chance. */
 const SMOOTHING_WEIGHT = 1;
 const ADJACENT_TERM_CREDIT = 0.7;
@@ -43,7 +41,8 @@ function computeMatch(claim: Sentence, { sentences, sentenceIndexesByTerm }: Par
   let totalWeight = SMOOTHING_WEIGHT;
   for (const { term, weight: baseWeight } of weighTerms(claim)) {
     const indexes = sentenceIndexesByTerm.get(term);
-    const weight = indexes ? baseWeight / indexes.length ** RECURRENCE_EXPONENT : baseWeight;
+    // A term that recurs throughout an article names its subject, not one claim.
+    const weight = baseWeight / Math.sqrt(Math.sqrt(indexes?.length ?? 1));
     totalWeight += weight;
     if (!indexes) continue;
     distantWeight += weight * DISTANT_TERM_CREDIT;

@@ -81,7 +81,8 @@ function getPrecisionStep(value: number): number {
 export function isSameWhenRounded(first: number, second: number): boolean {
   if (first === second) return true;
   const ratio = Math.max(first, second) / Math.min(first, second);
+  if (ratio > MAX_ROUND_NUMBER_RATIO) return false;
   const [smallStep = 1, largeStep = 1] = [first, second].map(getPrecisionStep).sort((a, b) => a - b);
   if (smallStep === largeStep) return smallStep > 1 && ratio <= MAX_ROUNDING_RATIO;
-  return Math.abs(first - second) < largeStep && ratio <= MAX_ROUND_NUMBER_RATIO;
+  return Math.abs(first - second) < largeStep;
 }

@@ -2,8 +2,12 @@
 export function memoize<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const valueByKey = new WeakMap<Key, Value>();
   return (key) => {
-    if (!valueByKey.has(key)) valueByKey.set(key, compute(key));
-    return valueByKey.get(key) as Value;
+    let value = valueByKey.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      valueByKey.set(key, value);
+    }
+    return value;
   };
 }
 

@@ -2,14 +2,7 @@ import type { TextRange } from '@elsesaid/domain';
 import type { SourceArticle } from '../analyzer';
 import { isBoilerplate, removeDateline } from './boilerplate';
 import { isOpinion } from './isOpinion';
-import {
-  countWords,
-  normalizeWhitespace,
-  parseClaim,
-  parseSentences,
-  type Sentence,
-  type Token,
-} from './parseSentences';
+import { normalizeWhitespace, parseClaim, parseSentences, type Sentence, type Token } from './parseSentences';
 import { findQuotations, foldPunctuation } from './quotations';
 
 /** A longer body is cut, and then counts as partly read. */
@@ -38,7 +31,6 @@ export interface ParsedArticle {
   /** The complete sentences of the report itself. */
   prose: ArticleSentence[];
   sentenceIndexesByTerm: Map<string, number[]>;
-  wordCount: number;
   isFullyRead: boolean;
   isOpinion: boolean;
 }
@@ -84,7 +76,6 @@ export function parseArticle(source: SourceArticle): ParsedArticle {
     sentences: [],
     prose: [],
     sentenceIndexesByTerm: new Map(),
-    wordCount: countWords(body),
     isFullyRead: source.readDepth === 'full' && body !== '' && body.length <= MAX_BODY_LENGTH,
     isOpinion: false,
   };

@@ -14,7 +14,7 @@ const MAX_SENTENCE_TOKEN_COUNT = 200;
 /** The tokenizer takes quadratic time on a long run without a space. */
 const OVERLONG_WORD_PATTERN = /(?<!\S)\S{100,}/g;
 /** The tokenizer remembers new words, so whether it splits off a possessive would depend on what it has read before. */
-const POSSESSIVE_START_PATTERN = /(?<=[\p{L}\d.])(?=['’]s\b)/gu;
+const POSSESSIVE_PATTERN = /['’]s\b(?<=[\p{L}\d.]..)/gu;
 
 /** The offsets are into the text of the token's sentence. */
 export interface Token extends TextRange {
@@ -41,7 +41,7 @@ export const isVerb = ({ partOfSpeech }: Token) => partOfSpeech === 'VERB' || pa
 export function normalizeWhitespace(text: string): string {
   return text
     .replace(/[\u200B\uFEFF\u00AD]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
 }
 
@@ -69,7 +69,7 @@ function isSentenceStart(paragraph: string, offset: number): boolean {
 }
 
 function tagParagraph(paragraph: string): { tokens: Token[]; sentenceStartIndexes: number[] } {
-  const document = nlp.readDoc(paragraph.replace(OVERLONG_WORD_PATTERN, ' ').replace(POSSESSIVE_START_PATTERN, ' '));
+  const document = nlp.readDoc(paragraph.replace(OVERLONG_WORD_PATTERN, ' ').replace(POSSESSIVE_PATTERN, ' $&'));
   const documentTokens = document.tokens();
   const lemmas = documentTokens.out(its.lemma as ItsFunction<string>);
   const partsOfSpeech = documentTokens.out(its.pos) as PartOfSpeech[];

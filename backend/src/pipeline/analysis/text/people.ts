@@ -16,7 +16,10 @@ const ROLE_NOUN = String.raw`(?:CEO|chief|head|chair\w*|(?:co-?)?founder|preside
 /** A description set off after a name, such as ", a safety inspector". */
 export const APPOSITIVE = String.raw`, (?=(?:an?|the) |(?!${SPEECH_VERB}|who|and|with|according)(?:[\p{L}.'’-]+ ){0,3}${ROLE_NOUN}\b(?! \p{Lu}))(?:[^,.;:“”"()]|(?<=\b\p{Lu})\.)+`;
 
-const NAME_PATTERN = new RegExp(String.raw`(?<![\p{L}@#-])(?<name>${NAME})(?=(?<appositive>${APPOSITIVE})?)`, 'gu');
+const NAME_PATTERN = new RegExp(
+  String.raw`(?=\p{Lu}|al-)(?<![\p{L}@#-])(?<name>${NAME})(?=(?<appositive>${APPOSITIVE})?)`,
+  'gu',
+);
 const TITLES_PATTERN = new RegExp(String.raw`^(?:.* )?${TITLE}(?: of \w+)? `, 'u');
 const HONORIFIC_PATTERN = new RegExp(`^${HONORIFIC} `, 'u');
 const SPEECH_AFTER_PATTERN = new RegExp(
@@ -32,6 +35,7 @@ const UNFINISHED_TITLE_PATTERN =
   /\b(?:commissioner|director|envoy|member|minister|rapporteur|representative|secretary|state) (?:of|for|on) $/i;
 /** "Senate Republicans" is not the full name of "Republicans". */
 const PARTY_MEMBERS_PATTERN = /^(?:Republican|Democrat|Conservative|Liberal)s$/;
+const AFTER_ROLE_PATTERN = / (?:who|that|which|whose|in an? (?:statement|interview|e?-?mail|note)|on \w+day)\b.*/;
 const MAX_NAME_WORD_COUNT = 4;
 const MAX_ROLE_LENGTH = 70;
 
@@ -57,9 +61,7 @@ interface NameMention {
 
 /** Shortens ", the head of research at the firm that made it" to "head of research at the firm". */
 function parseRole(appositive = ''): string | null {
-  const role = appositive
-    .replace(/^, /, '')
-    .replace(/ (?:who|that|which|whose|in an? (?:statement|interview|e?-?mail|note)|on \w+day)\b.*/, '');
+  const role = appositive.replace(/^, /, '').replace(AFTER_ROLE_PATTERN, '');
   return role !== '' && role.length <= MAX_ROLE_LENGTH ? role : null;
 }
 
@@ -90,15 +92,14 @@ function removeTitles(text: string, textBefore: string): string {
 function indexPeople(article: ParsedArticle): Map<string, Person | null> {
   const mentions = article.prose
     .flatMap((sentence) => {
-      const { text } = sentence;
       const offset = getNameSearchOffset(sentence);
-      return findNames(text.slice(offset)).map((mention) => {
-        const textBefore = text.slice(0, offset + mention.start);
-        const textAfter = text.slice(offset + mention.start + mention.text.length);
-        return { ...mention, name: removeTitles(mention.text, textBefore), textBefore, textAfter };
+      return findNames(sentence.text.slice(offset)).map(({ text, start, surname, isSurnameOnly, role }) => {
+        const textBefore = sentence.text.slice(0, offset + start);
+        const textAfter = sentence.text.slice(offset + start + text.length);
+        return { text, surname, isSurnameOnly, role, name: removeTitles(text, textBefore), textBefore, textAfter };
       });
     })
-    .filter(({ textBefore }) => !/\bthe $/i.test(textBefore));
+    .filter(({ textBefore }) => !/\b[Tt]he $/.test(textBefore));
   const surnames = mentions
     .filter(
       ({ text, name, textBefore, textAfter }) =>
