@@ -95,6 +95,7 @@ describe('builtInAnalyzer', () => {
 
   it.each([
     { name: 'a definition', input: 'Ivo Marsh is a veteran skipper with 12 medals from Norway.' },
+    { name: 'a market price', input: 'Skerry Lines shares lost 4% in early trading in Oslo.' },
     { name: 'an age', input: 'A 62-year-old baker brought bread and soup to the quay.' },
   ])('does not list $name as left out', async ({ input }) => {
     const { missingFacts } = await analyze([

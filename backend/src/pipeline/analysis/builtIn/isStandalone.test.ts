@@ -28,6 +28,10 @@ describe('isStandalone', () => {
     { name: 'a number without its noun', input: 'By noon, only 18 percent had been refunded to passengers.' },
     { name: 'a list item', input: 'Be able to inspect every boat in the harbour.' },
     { name: 'an attribution without its quotation', input: 'Nora Quill, a passenger from Inverlow, said.' },
+    {
+      name: 'a toll that the previous sentence dates',
+      input: 'Another ferry sank in 1998. About 40 people died in the freezing water.',
+    },
     { name: 'a caption', input: 'Passengers wave as a lifeboat enters the harbour at Inverlow.' },
     { name: 'an address to the reader', input: 'You can find the new timetable on the operator’s website.' },
     {

@@ -31,7 +31,9 @@ const NEWS_TENSE_PATTERN =
   /^(?:has|have|had|was|were|did|will|would|could|can|says?|remains?|faces?|comes?|plans?|expects?|wants?|shows?)$/;
 /** The writer's own verdict, in a piece that is not marked as opinion. */
 const COMMENTARY_PATTERN =
-  /\b(?:no (?:question|doubt|wonder|surprise)|of course|in case \w+ (?:\w+ )?(?:forgot|missed)|make no mistake|evidently|obviously|frankly|(?:un)?fortunately|sadly|to be (?:sure|fair|clear)|needless to say)\b/i;
+  /\b(?:no (?:question|doubt|wonder|surprise)|of course|in case \w+ (?:\w+ )?(?:forgot|missed)|make no mistake|evidently|obviously|frankly|(?:un)?fortunately|sadly|senselessly|shamefully|foolishly|outrageously|predictably|to be (?:sure|fair|clear)|needless to say)\b/i;
+const CASUALTY_PATTERN = /\b(?:died|killed|injured|wounded)\b/;
+const YEAR_PATTERN = /\b(?:19|20)\d\d\b/;
 const STATEMENT_PATTERN = /^[\p{L}\d][^?!]*\.["”’']?$/u;
 const PERSONAL_PATTERN = /^(?:I|me|[Mm]y|[Ww]e|us|[Oo]ur|[Yy]our?|Let|[Pp]lease)$/;
 
@@ -71,6 +73,13 @@ function isBareAttribution({ tokens }: ArticleSentence): boolean {
   return tokens.find(isVerb) === tokens.at(-2) && tokens.at(-2)?.lemma === 'say';
 }
 
+/** True for casualties that only the previous sentence dates, which would read as today's without it. */
+function isUndatedPastToll({ text, article, index, paragraph }: ArticleSentence): boolean {
+  const previous = article.sentences[index - 1];
+  const followsYear = previous?.paragraph === paragraph && YEAR_PATTERN.test(previous.text);
+  return followsYear && CASUALTY_PATTERN.test(text) && !YEAR_PATTERN.test(text);
+}
+
 /** Nothing precedes an article's first sentence, so once it has named someone, its pronouns refer within it. */
 function hasOutsideReference({ article, proseIndex, text }: ArticleSentence, tokens: Token[]): boolean {
   const isLead = proseIndex === 0;
@@ -95,6 +104,7 @@ export function isStandalone(sentence: ArticleSentence): boolean {
     tokens.length >= MIN_NARRATION_SHARE * sentence.tokens.length &&
     hasMainVerb(tokens) &&
     !isBareAttribution(sentence) &&
+    !isUndatedPastToll(sentence) &&
     !isCaption(text, tokens) &&
     !COMMENTARY_PATTERN.test(tokens.map((token) => token.text).join(' ')) &&
     !tokens.some((token) => PERSONAL_PATTERN.test(token.text)) &&

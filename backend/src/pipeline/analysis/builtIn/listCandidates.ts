@@ -16,6 +16,8 @@ const MAX_REPEATED_TERM_SHARE = 0.5;
 const MAX_PARALLEL_TERM_SHARE = 0.3;
 /** Two outlets' first sentences nearly always tell the same news. */
 const MAX_LEAD_TERM_SHARE = 0.15;
+/** Two outlets' sentences that match the same sentences of other reports tell the same news. */
+const MIN_SHARED_CONFIRMATION_COUNT = 2;
 const FULL_SUPPORT_SHARE = 0.65;
 const SUPPORT_WEIGHT = 0.7;
 /** The first report counts this much less than the last, which knows more. */
@@ -106,6 +108,9 @@ function isParallel(first: ArticleSentence, second: ArticleSentence): boolean {
 /** True when two candidates say much the same. */
 export function isRepetition(first: Candidate, second: Candidate): boolean {
   if (first.confirmations.includes(second.sentence) || second.confirmations.includes(first.sentence)) return true;
+  const sharedConfirmations = first.confirmations.filter((sentence) => second.confirmations.includes(sentence));
+  if (first.sentence.article !== second.sentence.article && sharedConfirmations.length >= MIN_SHARED_CONFIRMATION_COUNT)
+    return true;
   if (first.quantityKeys.some((key) => second.quantityKeys.includes(key))) return true;
   const share = Math.max(
     computeTermShare(first.sentence, second.sentence.terms),

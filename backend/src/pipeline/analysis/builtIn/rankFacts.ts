@@ -20,6 +20,10 @@ const NON_FACT_PATTERN =
   /\b(?:could|might|may|perhaps|likely|unlikely|seem(?:s|ed)?|appear(?:s|ed)? to|unclear|not (?:yet |immediately )?(?:clear|known)|remains to be|should|must|similar|then|will be (?:key|crucial|critical))\b|^The \w+ (?:came|comes|follow(?:s|ed)|took place)\b/;
 /** Such a sentence defines a word or introduces a person. */
 const DEFINITION_PATTERN = /^(?:(?:\p{Lu}\S* ){1,3}(?:is|are) (?:an?|the|currently)|[^.]{1,60} is another of) /u;
+/** A market price at one moment, which no other outlet could be expected to repeat. */
+const MARKET_PRICE_PATTERN =
+  /\btrading at\b|\bin (?:[\w-]+ )?trading\b|\b(?:[Ii]ndex|Average|S&P 500|Dow Jones|Nasdaq|FTSE(?: 100)?) (?:(?:is|was) (?:up|down)|gained|rose|fell|lost|closed)\b/;
+const EXCLUDED_PATTERNS = [NON_FACT_PATTERN, DEFINITION_PATTERN, MARKET_PRICE_PATTERN];
 /** An age, a date and a year are numbers, but not amounts. */
 const NON_AMOUNT_PATTERN =
   /\bone\b|\d+-(?:year|month)-old|, \d\d,|\b(?:19|20)\d\d\b|\b(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6}\.? \d\d?\b/gi;
@@ -48,7 +52,7 @@ const countTermsIn = ({ terms }: Sentence, otherTerms: Set<string>) =>
 function scoreFact({ sentence, confirmations, importance }: Candidate, subjectTerms: Set<string>): number {
   const { text } = sentence;
   const wordCount = countWords(text);
-  if (wordCount > MAX_FACT_WORD_COUNT || NON_FACT_PATTERN.test(text) || DEFINITION_PATTERN.test(text)) return 0;
+  if (wordCount > MAX_FACT_WORD_COUNT || EXCLUDED_PATTERNS.some((pattern) => pattern.test(text))) return 0;
   const unknownReferenceCount = countUnknownReferences(sentence, subjectTerms);
   const isConfirmed = confirmations.length > 0;
   if (unknownReferenceCount > (isConfirmed ? MAX_UNKNOWN_REFERENCE_COUNT : 0)) return 0;
