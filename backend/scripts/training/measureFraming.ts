@@ -1,12 +1,12 @@
 // Prints the precision, recall and CPU time of headline framing on JSON Lines rows of `{title, label}`:
-//   npx tsx backend/scripts/bench/framing.ts LABELLED_FILE
+//   npx tsx backend/scripts/training/measureFraming.ts LABELLED_FILE
 import { framingSchema } from '@elsesaid/domain';
 import { z } from 'zod';
 import { labelFraming } from '../../src/pipeline/analysis/framing/labelFraming';
 import { readJsonLines } from '../readJsonLines';
 
 const inputPath = process.argv[2];
-if (inputPath === undefined) throw new Error('Usage: framing.ts LABELLED_FILE');
+if (inputPath === undefined) throw new Error('Usage: measureFraming.ts LABELLED_FILE');
 const rows = readJsonLines(inputPath, z.object({ title: z.string(), label: framingSchema }));
 
 const initialCpuUsage = process.cpuUsage();
