@@ -2,7 +2,7 @@ import { createBrowserRouter } from 'react-router';
 import { ConsoleLayout } from './components/layout/ConsoleLayout';
 import { AuditLogPage } from './pages/AuditLogPage';
 import { CampaignPage } from './pages/CampaignPage';
-import { CampaignsPage } from './pages/CampaignsPage';
+import { CampaignListPage } from './pages/CampaignListPage';
 import { CrashPage } from './pages/CrashPage';
 import { NewCampaignPage } from './pages/NewCampaignPage';
 import { NotFoundPage } from './pages/NotFoundPage';
@@ -18,7 +18,7 @@ const PAGE_ROUTES = [
   { path: 'review/:storyId?', Component: ReviewPage },
   { path: 'stories', Component: StoriesPage },
   { path: 'stories/:storyId', Component: StoryPage },
-  { path: 'campaigns', Component: CampaignsPage },
+  { path: 'campaigns', Component: CampaignListPage },
   { path: 'campaigns/new', Component: NewCampaignPage },
   { path: 'campaigns/:campaignId', Component: CampaignPage },
   { path: 'outlets', Component: OutletsPage },

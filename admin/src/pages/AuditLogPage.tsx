@@ -2,8 +2,8 @@ import { ScrollText } from 'lucide-react';
 import { AUDIT_COLUMNS } from '../components/auditLog/auditColumns';
 import { Page } from '../components/layout/Page';
 import { Card } from '../components/ui/Card';
-import { DataTable } from '../components/ui/DataTable';
-import { EmptyState } from '../components/ui/EmptyState';
+import { SortableTable } from '../components/ui/SortableTable';
+import { EmptyPanel } from '../components/ui/EmptyPanel';
 import { LoadMore } from '../components/ui/LoadMore';
 import { QueryView } from '../components/ui/QueryView';
 import { useAuditLog } from '../hooks/useMonitoring';
@@ -15,13 +15,13 @@ export function AuditLogPage() {
       <QueryView query={query}>
         {(entries) => (
           <Card isFlush>
-            <DataTable
+            <SortableTable
               label="Audit log"
               columns={AUDIT_COLUMNS}
               rows={entries}
               getRowId={({ id }) => id}
               emptyState={
-                <EmptyState
+                <EmptyPanel
                   icon={ScrollText}
                   title="No changes yet"
                   message="Each change is listed here as it is made."

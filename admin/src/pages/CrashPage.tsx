@@ -2,7 +2,7 @@ import { RefreshCw, TriangleAlert } from 'lucide-react';
 import { StandalonePage } from '../components/layout/StandalonePage';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
-import { EmptyState } from '../components/ui/EmptyState';
+import { EmptyPanel } from '../components/ui/EmptyPanel';
 
 export function CrashPage() {
   const reloadButton = (
@@ -13,7 +13,7 @@ export function CrashPage() {
   return (
     <StandalonePage>
       <Card isFlush>
-        <EmptyState
+        <EmptyPanel
           icon={TriangleAlert}
           title="This page stopped working"
           message="Everything you had saved is safe."

@@ -5,7 +5,7 @@ import { OutletCard } from '../components/outlets/OutletCard';
 import { OutletDialog } from '../components/outlets/OutletDialog';
 import { Card } from '../components/ui/Card';
 import { DialogButton } from '../components/ui/DialogButtons';
-import { EmptyState } from '../components/ui/EmptyState';
+import { EmptyPanel } from '../components/ui/EmptyPanel';
 import { SearchBox, Segments } from '../components/ui/Filters';
 import { QueryView } from '../components/ui/QueryView';
 import { matchesSearch } from '../forms/matchesSearch';
@@ -66,7 +66,7 @@ export function OutletsPage() {
               ))}
               {visibleEntries.length === 0 && (
                 <Card isFlush>
-                  <EmptyState
+                  <EmptyPanel
                     icon={Rss}
                     title="No outlets here"
                     message="Change the search or the filter, or add an outlet."

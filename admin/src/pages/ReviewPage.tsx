@@ -5,7 +5,7 @@ import { ReviewList } from '../components/stories/ReviewList';
 import { StoryWorkspace } from '../components/stories/StoryWorkspace';
 import { ButtonLink } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
-import { EmptyState } from '../components/ui/EmptyState';
+import { EmptyPanel } from '../components/ui/EmptyPanel';
 import { QueryView } from '../components/ui/QueryView';
 import { useReviewQueue } from '../hooks/useStories';
 
@@ -21,7 +21,7 @@ export function ReviewPage() {
           if (!openId) {
             return (
               <Card isFlush>
-                <EmptyState
+                <EmptyPanel
                   icon={CircleCheck}
                   title="All clear"
                   message="No story is flagged, and every report is resolved."

@@ -5,8 +5,8 @@ import { Page } from '../components/layout/Page';
 import { StoryStatusPill } from '../components/stories/StoryStatusPill';
 import { Age } from '../components/ui/Age';
 import { Card } from '../components/ui/Card';
-import { DataTable } from '../components/ui/DataTable';
-import { EmptyState } from '../components/ui/EmptyState';
+import { SortableTable } from '../components/ui/SortableTable';
+import { EmptyPanel } from '../components/ui/EmptyPanel';
 import { SearchBox, Segments } from '../components/ui/Filters';
 import { TextLink } from '../components/ui/Links';
 import { QueryView } from '../components/ui/QueryView';
@@ -49,12 +49,12 @@ export function StoriesPage() {
       <QueryView query={useStorySearch(searchText, view)}>
         {(stories) => (
           <Card isFlush>
-            <DataTable
+            <SortableTable
               label="Stories"
               columns={COLUMNS}
               rows={stories}
               getRowId={({ id }) => id}
-              emptyState={<EmptyState {...EMPTY_STATES[isSearching ? 'search' : view]} />}
+              emptyState={<EmptyPanel {...EMPTY_STATES[isSearching ? 'search' : view]} />}
             />
           </Card>
         )}

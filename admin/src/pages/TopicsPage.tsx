@@ -4,9 +4,9 @@ import { Pencil, Plus, Tags } from 'lucide-react';
 import { Page } from '../components/layout/Page';
 import { TopicDialog } from '../components/topics/TopicDialog';
 import { Card } from '../components/ui/Card';
-import { DataTable } from '../components/ui/DataTable';
+import { SortableTable } from '../components/ui/SortableTable';
 import { DialogButton } from '../components/ui/DialogButtons';
-import { EmptyState } from '../components/ui/EmptyState';
+import { EmptyPanel } from '../components/ui/EmptyPanel';
 import { SearchBox } from '../components/ui/Filters';
 import { QueryView } from '../components/ui/QueryView';
 import { matchesSearch } from '../forms/matchesSearch';
@@ -60,13 +60,13 @@ export function TopicsPage() {
       <QueryView query={useTopics()}>
         {(topics) => (
           <Card isFlush>
-            <DataTable
+            <SortableTable
               label="Topics"
               columns={COLUMNS}
               rows={topics.filter(({ name, aliases }) => matchesSearch(searchText, [name, ...aliases]))}
               getRowId={({ id }) => id}
               emptyState={
-                <EmptyState icon={Tags} title="No topics here" message="Change the search, or add a topic." />
+                <EmptyPanel icon={Tags} title="No topics here" message="Change the search, or add a topic." />
               }
             />
           </Card>

@@ -6,7 +6,7 @@ import { TabHeader } from '../components/ui/Header';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { formatWeekdayDate } from '../format/formatTime';
-import type { FeedFilter } from '../hooks/useFeed';
+import type { FeedFilter } from '../hooks/useStoryFeed';
 import { useFollowedTopicIds } from '../hooks/useFollowedTopicIds';
 import { useNow } from '../hooks/useNow';
 import type { TabScreenProps } from '../navigation/routes';

@@ -1,7 +1,7 @@
 import { useNavigate } from 'react-router';
 import type { CampaignValues } from '../../forms/campaignValues';
 import { useCampaignForm } from '../../hooks/useCampaignForm';
-import { useCreateCampaign } from '../../hooks/useCampaigns';
+import { useAddCampaign } from '../../hooks/useCampaignList';
 import { Page } from '../layout/Page';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -11,7 +11,7 @@ import { showSaveError } from './showSaveError';
 
 export function NewCampaignEditor({ initialValues, notice }: { initialValues: CampaignValues; notice: string | null }) {
   const { form, releaseGuard } = useCampaignForm(initialValues);
-  const createCampaign = useCreateCampaign();
+  const createCampaign = useAddCampaign();
   const navigate = useNavigate();
   const saveDraft = form.handleSubmit((input) =>
     createCampaign.mutate(input, {

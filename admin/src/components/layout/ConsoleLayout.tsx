@@ -8,7 +8,7 @@ import { Dialog } from '../ui/Dialog';
 import { DiscardDialog } from '../ui/DiscardDialog';
 import { Notice } from '../ui/Notice';
 import { QueryView } from '../ui/QueryView';
-import { Sidebar } from './Sidebar';
+import { SideNavigation } from './SideNavigation';
 import { StandalonePage } from './StandalonePage';
 
 /** Shows the sign-in form in place of any page, so that a link still leads to its page afterwards. */
@@ -43,7 +43,7 @@ export function ConsoleLayout() {
 
   return (
     <div className="flex">
-      <Sidebar editor={session.editor} />
+      <SideNavigation editor={session.editor} />
       <main className="min-w-0 flex-1">
         <Outlet />
       </main>

@@ -2,7 +2,7 @@ import type { Overview } from '@elsesaid/domain';
 import { CircleCheck } from 'lucide-react';
 import { describeFeedHealth } from '../outlets/describeFeedHealth';
 import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyPanel } from '../ui/EmptyPanel';
 import { TextLink } from '../ui/Links';
 
 export function FailingFeedsCard({ overview: { failingFeeds, failingFeedCount } }: { overview: Overview }) {
@@ -21,7 +21,7 @@ export function FailingFeedsCard({ overview: { failingFeeds, failingFeedCount } 
         </p>
       )}
       {failingFeedCount === 0 && (
-        <EmptyState
+        <EmptyPanel
           icon={CircleCheck}
           title="No feed is failing"
           message="A feed is listed here when its last poll failed."

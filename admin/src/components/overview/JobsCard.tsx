@@ -3,8 +3,8 @@ import type { ColumnDef } from '@tanstack/react-table';
 import { Clock } from 'lucide-react';
 import { Age } from '../ui/Age';
 import { Card } from '../ui/Card';
-import { DataTable } from '../ui/DataTable';
-import { EmptyState } from '../ui/EmptyState';
+import { SortableTable } from '../ui/SortableTable';
+import { EmptyPanel } from '../ui/EmptyPanel';
 import { Pill } from '../ui/Pill';
 
 const splitCamelCase = (name: string) => name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
@@ -34,13 +34,13 @@ const COLUMNS: ColumnDef<JobRun>[] = [
 export function JobsCard({ jobRuns }: { jobRuns: JobRun[] }) {
   return (
     <Card isFlush title="Scheduled jobs">
-      <DataTable
+      <SortableTable
         label="Scheduled jobs"
         columns={COLUMNS}
         rows={jobRuns}
         getRowId={({ name }) => name}
         emptyState={
-          <EmptyState icon={Clock} title="No job has run yet" message="Each job is listed here after its first run." />
+          <EmptyPanel icon={Clock} title="No job has run yet" message="Each job is listed here after its first run." />
         }
       />
     </Card>

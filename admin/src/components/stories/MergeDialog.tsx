@@ -7,7 +7,7 @@ import { useMergeStory, useStorySearch } from '../../hooks/useStories';
 import { Age } from '../ui/Age';
 import { Button } from '../ui/Button';
 import { Dialog, DialogActions } from '../ui/Dialog';
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyPanel } from '../ui/EmptyPanel';
 import { SearchBox } from '../ui/Filters';
 import { Notice } from '../ui/Notice';
 import { QueryView } from '../ui/QueryView';
@@ -54,7 +54,7 @@ export function MergeDialog({ story, onClose }: { story: Story; onClose: () => v
               stories.length > 0 ? (
                 stories.map(renderCandidate)
               ) : (
-                <EmptyState
+                <EmptyPanel
                   icon={SearchX}
                   title="No other story matches"
                   message="Try a name or a place from its headline."

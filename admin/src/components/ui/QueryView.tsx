@@ -5,7 +5,7 @@ import { hasErrorCode } from '../../errors/ApiError';
 import { describeError } from '../../errors/describeError';
 import { Button } from './Button';
 import { Card } from './Card';
-import { EmptyState } from './EmptyState';
+import { EmptyPanel } from './EmptyPanel';
 import { Notice } from './Notice';
 
 const SKELETON_WIDTHS = ['w-2/3', 'w-1/2', 'w-3/5', 'w-2/5'];
@@ -54,9 +54,9 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
     <div role="alert">
       <Card isFlush>
         {isMissing ? (
-          <EmptyState icon={SearchX} title="Not found" message={message} />
+          <EmptyPanel icon={SearchX} title="Not found" message={message} />
         ) : (
-          <EmptyState icon={CloudOff} title="Couldn’t load this" message={message} action={retryButton} />
+          <EmptyPanel icon={CloudOff} title="Couldn’t load this" message={message} action={retryButton} />
         )}
       </Card>
     </div>

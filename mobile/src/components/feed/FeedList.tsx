@@ -4,7 +4,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { type FeedFilter, useFeed } from '../../hooks/useFeed';
+import { type FeedFilter, useStoryFeed } from '../../hooks/useStoryFeed';
 import { Chip } from '../ui/Chip';
 import { RefreshControl } from '../ui/RefreshControl';
 import { SkeletonCards } from '../ui/Skeleton';
@@ -16,7 +16,7 @@ import { TextButton } from '../ui/TextButton';
 import { StoryCard } from './StoryCard';
 import { TopStoryCard } from './TopStoryCard';
 
-type Feed = ReturnType<typeof useFeed>;
+type Feed = ReturnType<typeof useStoryFeed>;
 
 function FeedPlaceholder({ feed, filter }: { feed: Feed; filter: FeedFilter }) {
   const navigation = useNavigation();
@@ -54,7 +54,7 @@ function FeedFooter({ feed }: { feed: Feed }) {
 }
 
 export function FeedList({ filter }: { filter: FeedFilter }) {
-  const feed = useFeed(filter);
+  const feed = useStoryFeed(filter);
   const listRef = useRef<FlashListRef<Story>>(null);
   const isMotionReduced = useReducedMotion();
   useScrollToTop(listRef);

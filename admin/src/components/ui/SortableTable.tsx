@@ -11,7 +11,7 @@ const SORT_STATES = {
 // The first column takes the spare width and wraps; the others are as wide as their content.
 const CELL_CLASSES = 'whitespace-nowrap px-4 py-3 first:w-full first:whitespace-normal first:pl-6 last:pr-6';
 
-interface DataTableProps<Row> {
+interface SortableTableProps<Row> {
   label: string;
   /** A column with an accessor can be sorted. */
   columns: ColumnDef<Row>[];
@@ -20,7 +20,7 @@ interface DataTableProps<Row> {
   emptyState: ReactNode;
 }
 
-export function DataTable<Row>({ label, columns, rows, getRowId, emptyState }: DataTableProps<Row>) {
+export function SortableTable<Row>({ label, columns, rows, getRowId, emptyState }: SortableTableProps<Row>) {
   const table = useReactTable({
     columns,
     data: rows,

@@ -43,7 +43,7 @@ function joinPages(pages: FeedPage[]): Story[] {
 }
 
 /** The Feed for `filter`. While the list is scrolled, a background refresh is held back so that no card moves. */
-export function useFeed(filter: FeedFilter) {
+export function useStoryFeed(filter: FeedFilter) {
   const firstPageQuery = useQuery({
     queryKey: ['feed', filter],
     queryFn: () => fetchFirstPage(filter),

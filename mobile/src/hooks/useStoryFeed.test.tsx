@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { fetchFeedPage } from '../api/feed';
 import { queryClient } from '../store/queryClient';
-import { useFeed } from './useFeed';
+import { useStoryFeed } from './useStoryFeed';
 
 jest.mock('../api/feed', () => ({ fetchFeedPage: jest.fn() }));
 
@@ -18,7 +18,7 @@ const waitForIds = (feed, ids) => waitFor(() => expect(listIds(feed)).toEqual(id
 
 async function renderFeed() {
   replyWithPage(['a', 'b'], { id: 'b', rankScore: 1 });
-  const { result } = renderHook(() => useFeed(FILTER), { wrapper });
+  const { result } = renderHook(() => useStoryFeed(FILTER), { wrapper });
   await waitForIds(result, ['a', 'b']);
   return result;
 }
@@ -61,7 +61,7 @@ it('appends the next page without repeating a story', async () => {
 it('keeps the later pages in the cache when the Feed opens again', async () => {
   await loadSecondPage(await renderFeed());
   screen.unmount();
-  renderHook(() => useFeed(FILTER), { wrapper });
+  renderHook(() => useStoryFeed(FILTER), { wrapper });
   expect(countLaterPages()).toBe(1);
 });
 

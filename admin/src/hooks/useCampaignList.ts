@@ -2,7 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import * as campaignsApi from '../api/campaigns';
 import { useChange } from './useChange';
 
-export const useCampaigns = (state: string | null) =>
+export const useCampaignList = (state: string | null) =>
   useInfiniteQuery({
     queryKey: ['campaigns', state],
     queryFn: ({ pageParam }) => campaignsApi.fetchCampaignPage(state, pageParam),
@@ -14,7 +14,7 @@ export const useCampaigns = (state: string | null) =>
 export const useCampaign = (campaignId: string) =>
   useQuery({ queryKey: ['campaign', campaignId], queryFn: () => campaignsApi.fetchCampaign(campaignId) });
 
-export const useCreateCampaign = () => useChange(campaignsApi.createCampaign, 'Draft saved');
+export const useAddCampaign = () => useChange(campaignsApi.createCampaign, 'Draft saved');
 export const useUpdateCampaign = () => useChange(campaignsApi.updateCampaign, 'Campaign saved');
 export const usePublishCampaign = () => useChange(campaignsApi.publishCampaign, 'Campaign published');
 export const useCloseCampaign = () => useChange(campaignsApi.closeCampaign, 'Campaign closed');

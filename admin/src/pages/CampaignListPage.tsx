@@ -5,15 +5,15 @@ import { CampaignStatePill, OutcomePill } from '../components/campaigns/Campaign
 import { Page } from '../components/layout/Page';
 import { ButtonLink } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
-import { DataTable } from '../components/ui/DataTable';
-import { EmptyState } from '../components/ui/EmptyState';
+import { SortableTable } from '../components/ui/SortableTable';
+import { EmptyPanel } from '../components/ui/EmptyPanel';
 import { Segments } from '../components/ui/Filters';
 import { TextLink } from '../components/ui/Links';
 import { LoadMore } from '../components/ui/LoadMore';
 import { QueryView } from '../components/ui/QueryView';
 import { formatNumber } from '../format/formatCount';
 import { formatCalendarDate } from '../format/formatTime';
-import { useCampaigns } from '../hooks/useCampaigns';
+import { useCampaignList } from '../hooks/useCampaignList';
 import { useSearchParameter } from '../hooks/useSearchParameter';
 
 const STATE_OPTIONS = { '': 'All', draft: 'Drafts', active: 'Active', closed: 'Closed' };
@@ -38,16 +38,16 @@ const COLUMNS: ColumnDef<Campaign>[] = [
   },
 ];
 
-export function CampaignsPage() {
+export function CampaignListPage() {
   const [state, setState] = useSearchParameter('state');
-  const query = useCampaigns(state || null);
+  const query = useCampaignList(state || null);
   const newCampaignLink = (
     <ButtonLink to="/campaigns/new" variant="primary" icon={Plus}>
       New campaign
     </ButtonLink>
   );
   const emptyState = (
-    <EmptyState
+    <EmptyPanel
       icon={Megaphone}
       title="No campaigns here"
       message="Write a new one, or open a story and start one from a missing fact."
@@ -59,7 +59,7 @@ export function CampaignsPage() {
       <QueryView query={query}>
         {(campaigns) => (
           <Card isFlush>
-            <DataTable
+            <SortableTable
               label="Campaigns"
               columns={COLUMNS}
               rows={campaigns}

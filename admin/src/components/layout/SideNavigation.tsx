@@ -35,7 +35,7 @@ function QueueBadge() {
   );
 }
 
-export function Sidebar({ editor }: { editor: Editor }) {
+export function SideNavigation({ editor }: { editor: Editor }) {
   const signOut = useSignOut();
   return (
     <header className="sticky top-0 flex h-screen w-[4.25rem] shrink-0 flex-col overflow-y-auto bg-sidebar px-3 text-sidebar-text lg:w-64 lg:px-4">

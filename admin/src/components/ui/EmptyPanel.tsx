@@ -1,14 +1,14 @@
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-interface EmptyStateProps {
+interface EmptyPanelProps {
   icon: LucideIcon;
   title: string;
   message: string;
   action?: ReactNode;
 }
 
-export function EmptyState({ icon: Icon, title, message, action }: EmptyStateProps) {
+export function EmptyPanel({ icon: Icon, title, message, action }: EmptyPanelProps) {
   return (
     <div className="flex flex-col items-center px-6 py-10 text-center">
       <span className="flex size-12 items-center justify-center rounded-xl bg-subtle text-secondary">
