@@ -39,7 +39,7 @@ export function renderMethodPage(site: Site) {
       <h2>Missing context</h2>
       <p>
         For each fact, every outlet gets one of four marks. Leaving a fact out isn’t always a fault: every report has to
-        choose. In our tests about one “Left out” in twenty was wrong, so tell us when you find one.
+        choose. In our tests about one “Left out” in seventeen was wrong, so tell us when you find one.
       </p>
       ${renderDefinitions([
         ['Reported', 'We found the fact in the outlet’s article, and show you the passage.'],
