@@ -13,7 +13,7 @@ import { LoadMore } from '../components/ui/LoadMore';
 import { QueryView } from '../components/ui/QueryView';
 import { formatNumber } from '../format/formatCount';
 import { formatCalendarDate } from '../format/formatTime';
-import { useCampaignList } from '../hooks/useCampaignList';
+import { useCampaignList } from '../hooks/useCampaignQueries';
 import { useSearchParameter } from '../hooks/useSearchParameter';
 
 const STATE_OPTIONS = { '': 'All', draft: 'Drafts', active: 'Active', closed: 'Closed' };

@@ -3,7 +3,7 @@ import { CampaignEditor } from '../components/campaigns/CampaignEditor';
 import { CAMPAIGNS_LINK } from '../components/campaigns/campaignsLink';
 import { Page } from '../components/layout/Page';
 import { QueryView } from '../components/ui/QueryView';
-import { useCampaign } from '../hooks/useCampaignList';
+import { useCampaign } from '../hooks/useCampaignQueries';
 
 export function CampaignPage() {
   const { campaignId = '' } = useParams();

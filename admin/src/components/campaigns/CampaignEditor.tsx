@@ -2,7 +2,7 @@ import type { Campaign, CampaignResponse } from '@elsesaid/domain';
 import { convertToValues } from '../../forms/campaignValues';
 import { formatCount } from '../../format/formatCount';
 import { useCampaignConflict, useCampaignForm } from '../../hooks/useCampaignForm';
-import { useUpdateCampaign } from '../../hooks/useCampaignList';
+import { useUpdateCampaign } from '../../hooks/useCampaignQueries';
 import { Page } from '../layout/Page';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

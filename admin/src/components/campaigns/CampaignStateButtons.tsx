@@ -2,7 +2,7 @@ import type { Campaign } from '@elsesaid/domain';
 import { Lock, Send, Trash2 } from 'lucide-react';
 import { useNavigate } from 'react-router';
 import { formatCalendarDate } from '../../format/formatTime';
-import { useCloseCampaign, useDeleteCampaign, usePublishCampaign } from '../../hooks/useCampaignList';
+import { useCloseCampaign, useDeleteCampaign, usePublishCampaign } from '../../hooks/useCampaignQueries';
 import { ConfirmButton } from '../ui/DialogButtons';
 
 interface CampaignStateButtonsProps {

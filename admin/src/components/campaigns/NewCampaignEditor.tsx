@@ -1,7 +1,7 @@
 import { useNavigate } from 'react-router';
 import type { CampaignValues } from '../../forms/campaignValues';
 import { useCampaignForm } from '../../hooks/useCampaignForm';
-import { useAddCampaign } from '../../hooks/useCampaignList';
+import { useAddCampaign } from '../../hooks/useCampaignQueries';
 import { Page } from '../layout/Page';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

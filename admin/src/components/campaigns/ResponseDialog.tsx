@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getLocalDate } from '../../format/formatTime';
-import { usePublishResponse } from '../../hooks/useCampaignList';
+import { usePublishResponse } from '../../hooks/useCampaignQueries';
 import { SelectField, TextAreaField, TextField } from '../ui/Fields';
 import { FormDialog } from '../ui/FormDialog';
 

@@ -1,7 +1,7 @@
 import { type Campaign, type CampaignResponse, MAX_RESPONSES_PER_CAMPAIGN } from '@elsesaid/domain';
 import { Plus, Undo2 } from 'lucide-react';
 import { formatCalendarDate } from '../../format/formatTime';
-import { useWithdrawResponse } from '../../hooks/useCampaignList';
+import { useWithdrawResponse } from '../../hooks/useCampaignQueries';
 import { Card } from '../ui/Card';
 import { ConfirmButton, DialogButton } from '../ui/DialogButtons';
 import { ExternalLink } from '../ui/Links';
